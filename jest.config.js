@@ -1,0 +1,58 @@
+// Tests in these directories need no React Native, so they run once, in plain Node.
+const LOGIC_DIRECTORIES = [
+  'src/atoms',
+  'src/domain',
+  'src/lib',
+  'src/storage',
+  'test/integration',
+].map((directory) => `<rootDir>/${directory}/`);
+
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'react-error-boundary',
+];
+
+const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: LOGIC_DIRECTORIES,
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    ...ALIASES,
+
+    // The CommonJS builds of these packages load every lazy export of react-native.
+    '^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$': '<rootDir>/node_modules/$1/src',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
+      transform: {
+        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+      moduleNameMapper: ALIASES,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

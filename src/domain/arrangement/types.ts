@@ -1,0 +1,28 @@
+import type { Dimensions } from '@/domain/records/types';
+
+/** Values along the box's length (x), width (y) and height (z). The z axis points up. */
+export type Vector = readonly [x: number, y: number, z: number];
+
+export type ArrangementItem = Dimensions & { count: number };
+
+/** A full grid of units of one item, all in the same rotation. */
+export type Block = {
+  /** Index into the `items` argument of the search. */
+  itemIndex: number;
+
+  /** The corner of the block that is nearest to the origin. */
+  position: Vector;
+  unitSize: Vector;
+  unitCounts: Vector;
+};
+
+export type UnplacedItem = { itemIndex: number; count: number };
+
+export type Arrangement = {
+  /** `infeasible` has a proof. `unknown` means that the search reached `maxIterations`. */
+  status: 'feasible' | 'infeasible' | 'unknown';
+
+  /** In packing order. Unless `status` is `feasible`, the fullest partial arrangement found. */
+  blocks: Block[];
+  unplacedItems: UnplacedItem[];
+};
