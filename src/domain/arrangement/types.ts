@@ -26,3 +26,11 @@ export type Arrangement = {
   blocks: Block[];
   unplacedItems: UnplacedItem[];
 };
+
+export type SearchOptions = {
+  /** The search stops after this many comparisons of an item with an empty space. */
+  maxIterations: number;
+};
+
+/** A computation that yields after each short step, so that its caller can pause or abandon it. */
+export type Steps<Result> = Generator<undefined, Result, undefined>;
