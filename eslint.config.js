@@ -89,6 +89,16 @@ module.exports = defineConfig(
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'fetch'],
     },
   },
+  {
+    // The record types are inferred from the return type of this file's function.
+    files: ['src/domain/records/createRecordSchemas.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  {
+    // A failed zod transform returns `z.NEVER`.
+    files: ['src/lib/fields/draft.ts'],
+    rules: { '@typescript-eslint/no-unsafe-never': 'off' },
+  },
   restrictImports('*', ['device']),
   LAYERS.map((layer) => restrictImports(`${layer}/**`, getForbiddenLayers(layer))),
   restrictImports('components/**', [...getForbiddenLayers('components'), 'atoms', 'storage']),

@@ -1,26 +1,22 @@
 import type { z } from 'zod';
 
-import type {
-  boxPresetSchema,
-  checklistItemSchema,
-  customBoxSchema,
-  packItemSchema,
-  packPlanSchema,
-  settingsSchema,
-} from './recordSchemas';
+import type { createRecordSchemas } from './createRecordSchemas';
+import type { CATEGORIES, LANES, UNIT_SYSTEMS } from './enums';
 
-export type BoxPreset = z.infer<typeof boxPresetSchema>;
-export type CustomBox = z.infer<typeof customBoxSchema>;
-export type PackPlan = z.infer<typeof packPlanSchema>;
-export type PackItem = z.infer<typeof packItemSchema>;
-export type ChecklistItem = z.infer<typeof checklistItemSchema>;
-export type Settings = z.infer<typeof settingsSchema>;
+export type RecordSchemas = ReturnType<typeof createRecordSchemas>;
 
-export type Lane = PackPlan['lane'];
-export type Category = PackPlan['category'];
-export type UnitSystem = Settings['unitSystem'];
+export type BoxPreset = z.infer<RecordSchemas['boxes']>;
+export type PackPlan = z.infer<RecordSchemas['plans']>;
+export type PackItem = z.infer<RecordSchemas['items']>;
+export type ChecklistItem = z.infer<RecordSchemas['checklist']>;
+export type Settings = z.infer<RecordSchemas['settings']>;
+
+export type Lane = (typeof LANES)[number];
+export type Category = (typeof CATEGORIES)[number];
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export type Dimensions = { l: number; w: number; h: number };
+export type CustomBox = NonNullable<PackPlan['customBox']>;
 
 /** The box of a plan. `name` is `null` for a custom box. */
 export type Box = CustomBox & { name: string | null };

@@ -1,7 +1,14 @@
-export const CENTIMETERS_PER_INCH = 2.54;
-export const KILOGRAMS_PER_POUND = 0.45359237;
+const CENTIMETERS_PER_INCH = 2.54;
+const KILOGRAMS_PER_POUND = 0.45359237;
+
 export const OUNCES_PER_POUND = 16;
 export const GRAMS_PER_KILOGRAM = 1000;
 
-/** One in³/lb, expressed in cm³/kg. */
-export const METRIC_PER_IMPERIAL_DIVISOR = CENTIMETERS_PER_INCH ** 3 / KILOGRAMS_PER_POUND;
+/** One imperial unit (in, lb, in³/lb) expressed in the metric unit (cm, kg, cm³/kg). */
+export const METRIC_FACTORS = {
+  length: CENTIMETERS_PER_INCH,
+  weight: KILOGRAMS_PER_POUND,
+  divisor: CENTIMETERS_PER_INCH ** 3 / KILOGRAMS_PER_POUND,
+};
+
+export type Quantity = keyof typeof METRIC_FACTORS;

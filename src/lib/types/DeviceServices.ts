@@ -5,6 +5,7 @@ import type { DecimalSeparator } from '@/domain/numbers/parseNumberInput';
 /** A synchronous string store. Every method can throw, and no write is atomic across keys. */
 export type KeyValueStorage = {
   getString: (key: string) => string | undefined;
+  getAllKeys: () => string[];
   set: (key: string, value: string) => void;
   remove: (key: string) => void;
 

@@ -1,0 +1,4 @@
+export type Thresholds = { voidThreshold: number; tightThreshold: number };
+
+export const areThresholdsOrdered = ({ voidThreshold, tightThreshold }: Thresholds): boolean =>
+  tightThreshold > voidThreshold;
