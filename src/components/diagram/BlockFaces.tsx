@@ -6,36 +6,43 @@ import { formatRegionPath } from '@/lib/isometric/svgPaths';
 
 import { getFaceColor } from './getFaceColor';
 
-const LINE_COLOR = '#1C1C2E';
-const LINE_WIDTH = 0.8;
-const LINE_OPACITY = { normal: 0.42, muted: 0.24 };
+const LINE_COLOR = '#45424D';
+const LINE_WIDTH = 0.9;
 
-type BlockFacesProps = { faces: readonly VisibleFace[]; isMuted?: boolean };
+const VARIANT_STYLES = {
+  normal: { fillOpacity: 1, lineProps: { strokeOpacity: 0.55 } },
+  muted: { fillOpacity: 1, lineProps: { strokeOpacity: 0.32 } },
+  active: { fillOpacity: 1, lineProps: { strokeOpacity: 1 } },
+  occluded: { fillOpacity: 0.6, lineProps: { strokeDasharray: [3, 3] } },
+};
+
+type BlockFacesProps = { faces: readonly VisibleFace[]; variant: keyof typeof VARIANT_STYLES };
 
 /** Draws one path per color, so the node count does not grow with the number of blocks. */
-export const BlockFaces = ({ faces, isMuted = false }: BlockFacesProps): ReactElement => {
+export const BlockFaces = ({ faces, variant }: BlockFacesProps): ReactElement | null => {
+  if (faces.length === 0) return null;
+
+  const { fillOpacity, lineProps } = VARIANT_STYLES[variant];
   const pathsByColor = new Map<string, string>();
 
   for (const { itemIndex, name, areas } of faces) {
-    const color = getFaceColor(itemIndex, name, isMuted);
+    const color = getFaceColor(itemIndex, name, variant === 'muted');
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + formatRegionPath(areas));
   }
 
   return (
     <>
       {[...pathsByColor].map(([color, path]) => (
-        <Path key={color} d={path} fill={color} />
+        <Path key={color} d={path} fill={color} fillOpacity={fillOpacity} />
       ))}
-      {faces.length > 0 && (
-        <Path
-          d={formatRegionPath(faces.flatMap((face) => face.lines))}
-          fill="none"
-          stroke={LINE_COLOR}
-          strokeWidth={LINE_WIDTH}
-          strokeOpacity={isMuted ? LINE_OPACITY.muted : LINE_OPACITY.normal}
-          strokeLinejoin="round"
-        />
-      )}
+      <Path
+        d={formatRegionPath(faces.flatMap((face) => face.lines))}
+        fill="none"
+        stroke={LINE_COLOR}
+        strokeWidth={LINE_WIDTH}
+        strokeLinecap="round"
+        {...lineProps}
+      />
     </>
   );
 };

@@ -24,7 +24,8 @@ const formatRegion = ({ min, max }: Region): string => {
     formatPoint(-min[1] - max[2], min[1]),
   ]);
 
-  return `M${[...vertices].join('L')}Z`;
+  // Closing a line segment would trace it twice and fill the gaps of a dashed stroke.
+  return `M${[...vertices].join('L')}${vertices.size > 2 ? 'Z' : ''}`;
 };
 
 export const formatRegionPath = (regions: readonly Region[]): string =>
