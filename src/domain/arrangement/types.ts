@@ -19,7 +19,7 @@ export type Block = {
 export type UnplacedItem = { itemIndex: number; count: number };
 
 export type Arrangement = {
-  /** `infeasible` has a proof. `unknown` means that the search reached `maxIterations`. */
+  /** `infeasible` has a proof. `unknown` means that the search ended with no answer. */
   status: 'feasible' | 'infeasible' | 'unknown';
 
   /** In packing order. Unless `status` is `feasible`, the fullest partial arrangement found. */
@@ -28,7 +28,7 @@ export type Arrangement = {
 };
 
 export type SearchOptions = {
-  /** The search stops after this many comparisons of an item with an empty space. */
+  /** The search stops after this many attempts to place a block. */
   maxIterations: number;
 };
 

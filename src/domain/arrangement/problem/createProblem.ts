@@ -1,4 +1,4 @@
-import { isGreater } from '@/domain/numbers/decimalArithmetic';
+import { fitsInAnyOrientation } from '@/domain/evaluation/geometry';
 import type { Dimensions } from '@/domain/records/types';
 
 import type { ArrangementItem, Vector } from '../types';
@@ -13,11 +13,6 @@ const sortSides = ({ l, w, h }: Dimensions): Vector => [
   getMedian(l, w, h),
   Math.max(l, w, h),
 ];
-
-const isOversized = (unitSides: Vector, boxSides: Vector): boolean =>
-  isGreater(unitSides[0], boxSides[0]) ||
-  isGreater(unitSides[1], boxSides[1]) ||
-  isGreater(unitSides[2], boxSides[2]);
 
 const listRotations = (short: number, middle: number, long: number, box: Triple): Triple[] => {
   const rotations: Triple[] = [];
@@ -51,17 +46,15 @@ const scaleItem = (item: SortedItem, scale: number, boxSize: Triple): ScaledItem
 };
 
 export const createProblem = (box: Dimensions, items: readonly ArrangementItem[]): Problem => {
-  const boxSides = sortSides(box);
   const fittingItems: SortedItem[] = [];
   const unitSides: number[] = [];
   items.forEach((item, itemIndex) => {
-    const sides = sortSides(item);
-    if (isOversized(sides, boxSides)) return;
-    fittingItems.push({ itemIndex, count: item.count, sides });
+    if (!fitsInAnyOrientation(item, box)) return;
+    fittingItems.push({ itemIndex, count: item.count, sides: sortSides(item) });
     unitSides.push(item.l, item.w, item.h);
   });
 
-  const scale = findIntegerScale(unitSides, boxSides[2]);
+  const scale = findIntegerScale(unitSides, Math.max(box.l, box.w, box.h));
   const boxSize = {
     x: scaleBoxSide(box.l, scale),
     y: scaleBoxSide(box.w, scale),

@@ -6,6 +6,8 @@ const BOX_SIDE_FACTOR = 1 + 3 * RELATIVE_TOLERANCE;
 
 // Keeps the sum of two scaled lengths below Number.MAX_SAFE_INTEGER.
 const MAX_SCALED_LENGTH = 4e15;
+
+// Keeps the scale finite for any positive side.
 const MAX_SCALE = 1e100;
 
 const isNearInteger = (value: number): boolean =>
@@ -21,8 +23,11 @@ export const findIntegerScale = (unitSides: readonly number[], longestBoxSide: n
   return scale;
 };
 
-export const scaleUnitSide = (side: number, scale: number): number =>
-  Math.max(1, Math.round(side * scale));
+/** Never rounds up by more than the tolerance, which would make the proofs unsound. */
+export const scaleUnitSide = (side: number, scale: number): number => {
+  const length = side * scale;
+  return Math.max(1, isNearInteger(length) ? Math.round(length) : Math.floor(length));
+};
 
 /** Units that fit along `side` as decimals also fit along the result after `scaleUnitSide`. */
 export const scaleBoxSide = (side: number, scale: number): number =>

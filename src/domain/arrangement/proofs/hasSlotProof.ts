@@ -1,3 +1,4 @@
+import { getLeastSize } from '../problem/geometry';
 import type { Problem, ScaledItem, Triple } from '../problem/types';
 import { exceedsCapacity } from './exceedsCapacity';
 
@@ -29,10 +30,8 @@ const exceedsCellCount = (items: readonly ScaledItem[], slot: Triple, boxSize: T
 };
 
 /** The least length of the item on each axis, and the same with one axis left undivided. */
-const listSlotSizes = ({ rotations }: ScaledItem): Triple[] => {
-  const x = Math.min(...rotations.map((size) => size.x));
-  const y = Math.min(...rotations.map((size) => size.y));
-  const z = Math.min(...rotations.map((size) => size.z));
+const listSlotSizes = (item: ScaledItem): Triple[] => {
+  const { x, y, z } = getLeastSize(item);
   return [
     { x, y, z },
     { x, y, z: 1 },

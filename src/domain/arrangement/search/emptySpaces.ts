@@ -35,12 +35,18 @@ const createSpace = (
 
 export const createBoxSpace = ({ x, y, z }: Triple): Space => createSpace(0, 0, 0, x, y, z);
 
+export const getSpaceSize = (space: Space): Triple => ({
+  x: space.maxX - space.minX,
+  y: space.maxY - space.minY,
+  z: space.maxZ - space.minZ,
+});
+
 export const canHold = (space: SortedSides, unit: SortedSides): boolean =>
   unit.shortSide <= space.shortSide &&
   unit.middleSide <= space.middleSide &&
   unit.longSide <= space.longSide;
 
-const getSpaceVolume = (space: Space): number =>
+export const getSpaceVolume = (space: Space): number =>
   space.shortSide * space.middleSide * space.longSide;
 
 const hasOverlap = (a: Bounds, b: Bounds): boolean =>

@@ -1,0 +1,70 @@
+import type { ScaledBlock, ScaledItem, Triple } from '../problem/types';
+import { canHold, getSpaceSize, getSpaceVolume, type Space } from './emptySpaces';
+import { listGridPatterns } from './gridPatterns';
+import { createPinwheelBlocks, listPinwheelPatterns } from './pinwheelPatterns';
+import type { Pattern, Strategy } from './types';
+
+export type Placement = { pattern: Pattern; space: Space; score: number };
+
+// These limits bound the cost of one iteration and the branching of the search.
+const MAX_COMPARED_SPACE_COUNT = 6;
+const MAX_PLACEMENT_COUNT = 10;
+
+/** Inserts `placement` after those with the same or a higher score, and drops any over the limit. */
+const insertPlacement = (placements: Placement[], placement: Placement): void => {
+  let index = placements.length;
+  while (index > 0 && placement.score > (placements[index - 1]?.score ?? Infinity)) index--;
+  if (index === MAX_PLACEMENT_COUNT) return;
+  placements.splice(index, 0, placement);
+  if (placements.length > MAX_PLACEMENT_COUNT) placements.pop();
+};
+
+/** Lists the best ways to place up to `unitCount` units of `item`, by descending score. */
+export const listPlacements = (
+  item: ScaledItem,
+  unitCount: number,
+  spaces: readonly Space[],
+  strategy: Strategy,
+): Placement[] => {
+  const smallestSpaces = spaces
+    .filter((space) => canHold(space, item))
+    .sort((a, b) => getSpaceVolume(a) - getSpaceVolume(b))
+    .slice(0, MAX_COMPARED_SPACE_COUNT);
+
+  const placements: Placement[] = [];
+  for (const space of smallestSpaces) {
+    const spaceSize = getSpaceSize(space);
+    for (const unitSize of item.rotations) {
+      const patterns = listGridPatterns(unitSize, unitCount, spaceSize);
+      if (strategy.hasPinwheels) {
+        patterns.push(...listPinwheelPatterns(unitSize, unitCount, spaceSize));
+      }
+      for (const pattern of patterns) {
+        const score = strategy.getScore(pattern, spaceSize);
+        insertPlacement(placements, { pattern, space, score });
+      }
+    }
+  }
+  return placements;
+};
+
+/** Filling the box from its corners inward leaves the empty space in one piece. */
+const getNearestCornerPosition = (space: Space, size: Triple, boxSize: Triple): Triple => ({
+  x: boxSize.x - space.maxX < space.minX ? space.maxX - size.x : space.minX,
+  y: boxSize.y - space.maxY < space.minY ? space.maxY - size.y : space.minY,
+  z: boxSize.z - space.maxZ < space.minZ ? space.maxZ - size.z : space.minZ,
+});
+
+export const createBlocks = (
+  item: ScaledItem,
+  { pattern, space }: Placement,
+  anchor: Strategy['anchor'],
+  boxSize: Triple,
+): ScaledBlock[] => {
+  const position =
+    anchor === 'origin'
+      ? { x: space.minX, y: space.minY, z: space.minZ }
+      : getNearestCornerPosition(space, pattern.size, boxSize);
+  const block = { item, position, unitSize: pattern.unitSize, unitCounts: pattern.unitCounts };
+  return pattern.pinwheelAxis ? createPinwheelBlocks(block, pattern.pinwheelAxis) : [block];
+};
