@@ -1,7 +1,8 @@
 import { atom } from 'jotai';
 
 import { findPlanView } from '@/domain/board/boardQueries';
-import { movePlan } from '@/domain/plans/laneRules';
+import type { PlanView } from '@/domain/board/types';
+import { getMoveRefusal, movePlan } from '@/domain/plans/laneRules';
 import { type CopyMode, copyPlan, createPlan } from '@/domain/plans/planOperations';
 import type { Lane } from '@/domain/records/types';
 import { formatPacket } from '@/lib/format/formatPacket';
@@ -28,25 +29,31 @@ export const copyPlanAtom = atom(null, (get, set, sourceId: string, mode: CopyMo
   return planId;
 });
 
-export const movePlanAtom = atom(null, (get, set, planId: string, lane: Lane) => {
+/** Flushes the pending save, whose lane fallback can move the plan, and returns the plan's view. */
+const flushPlanAtom = atom(null, (get, set, planId: string): PlanView | undefined => {
   set(commitAtom);
 
-  const view = findPlanView(get(boardAtom), planId);
-  if (!view) return;
+  return findPlanView(get(boardAtom), planId);
+});
+
+export const movePlanAtom = atom(null, (get, set, planId: string, lane: Lane) => {
+  const view = set(flushPlanAtom, planId);
+  if (!view || getMoveRefusal(view, lane)) return;
 
   set(updateDataAtom, (data, context) => movePlan(data, view, lane, context));
   get(servicesAtom).haptics.playLightImpact();
 });
 
-/** Copies the packet, as it reads in `lane` if that is given. Resolves to whether it was copied. */
+/**
+ * Copies the packet, and resolves to whether it was copied. With `lane`, the packet reads as it
+ * will in that lane, and nothing is copied if the plan cannot move there.
+ */
 export const copyPacketAtom = atom(
   null,
   async (get, set, planId: string, lane?: Lane): Promise<boolean> => {
-    set(commitAtom);
-
     const { clipboard, getCurrentTime } = get(servicesAtom);
-    const view = findPlanView(get(boardAtom), planId);
-    if (!view) return false;
+    const view = set(flushPlanAtom, planId);
+    if (!view || (lane && getMoveRefusal(view, lane))) return false;
 
     const plan = { ...view.plan, lane: lane ?? view.plan.lane };
     try {

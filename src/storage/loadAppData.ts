@@ -9,7 +9,8 @@ import type { KeyValueStorage } from '@/lib/types/DeviceServices';
 
 import { DATA_KEYS, type DataKey, PENDING_COMMIT_KEY, SCHEMA_VERSION_KEY } from './storageKeys';
 
-const pendingCommitSchema = z.record(z.string(), z.unknown());
+// An unknown key is damage: ignoring it would mix the old and the new collections.
+const pendingCommitSchema = z.partialRecord(z.enum(DATA_KEYS), z.unknown());
 
 export type LoadFailure =
   { status: 'unavailable' | 'newerVersion' } | { status: 'damaged'; collections: RawCollections };

@@ -1,9 +1,5 @@
-import {
-  type BackupResult,
-  createBackupFailure,
-  MAX_BACKUP_BYTE_COUNT,
-  parseBackup,
-} from '@/domain/backup/parseBackup';
+import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backupLimits';
+import { type BackupResult, createBackupFailure, parseBackup } from '@/domain/backup/parseBackup';
 import type { PickedFile } from '@/lib/types/DeviceServices';
 
 const decodeUtf8 = (bytes: Uint8Array): string | null => {

@@ -5,6 +5,8 @@ import type { AppData } from '@/domain/records/types';
 import { type InvalidRecord, validateCollections } from '@/domain/records/validateCollections';
 import { parseJson } from '@/domain/text/parseJson';
 
+import { hasTooManyBrackets, hasTooManyRecords, MAX_BACKUP_BYTE_COUNT } from './backupLimits';
+
 const BYTE_ORDER_MARK = /^\uFEFF/;
 
 const recordListSchema = z.custom<unknown[]>(Array.isArray);
@@ -18,23 +20,25 @@ const backupSchema = z.object({
   settings: z.custom<unknown>((settings) => settings !== undefined),
 });
 
-export const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+type FileFailureReason = 'tooLarge' | 'tooComplex' | 'notJson' | 'newerVersion';
 
 export type BackupFailure = { ok: false; invalidRecordCount: number } & (
-  | { reason: 'tooLarge' | 'notJson' | 'newerVersion' }
+  | { reason: FileFailureReason }
   | { reason: 'notBackup'; invalidKey: string }
   | { reason: 'invalidRecords'; examples: InvalidRecord[] }
 );
 
 export type BackupResult = { ok: true; data: AppData } | BackupFailure;
 
-export const createBackupFailure = (
-  reason: 'tooLarge' | 'notJson' | 'newerVersion',
-): BackupFailure => ({ ok: false, reason, invalidRecordCount: 0 });
+export const createBackupFailure = (reason: FileFailureReason): BackupFailure => ({
+  ok: false,
+  reason,
+  invalidRecordCount: 0,
+});
 
 export const parseBackup = (text: string): BackupResult => {
   if (text.length > MAX_BACKUP_BYTE_COUNT) return createBackupFailure('tooLarge');
+  if (hasTooManyBrackets(text)) return createBackupFailure('tooComplex');
 
   const json = parseJson(text.replace(BYTE_ORDER_MARK, ''));
   if (json === undefined) return createBackupFailure('notJson');
@@ -46,6 +50,7 @@ export const parseBackup = (text: string): BackupResult => {
 
     return { ok: false, reason: 'notBackup', invalidRecordCount: 0, invalidKey };
   }
+  if (hasTooManyRecords(backup.data)) return createBackupFailure('tooComplex');
 
   const { data, invalidRecordCount, examples } = validateCollections(backup.data);
 

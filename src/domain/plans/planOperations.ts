@@ -1,5 +1,10 @@
 import { DEFAULT_PLAN_TITLE } from '@/domain/records/defaults';
-import { removeRecords, sortRecords, updateRecord } from '@/domain/records/recordLists';
+import {
+  findRecordIndex,
+  removeRecords,
+  sortRecords,
+  updateRecord,
+} from '@/domain/records/recordLists';
 import type { AppData, OperationContext, PackPlan } from '@/domain/records/types';
 
 type EditableFields = Omit<
@@ -31,8 +36,11 @@ const getInitialState = (
 });
 
 /** A deleted plan and a handed-off plan accept no edit. */
-export const isPlanEditable = (data: AppData, planId: string): boolean =>
-  data.plans.some((plan) => plan.id === planId && plan.lane !== 'handedOff');
+export const isPlanEditable = (data: AppData, planId: string): boolean => {
+  const plan = data.plans[findRecordIndex(data.plans, planId)];
+
+  return plan !== undefined && plan.lane !== 'handedOff';
+};
 
 export const createPlan = (
   data: AppData,
@@ -92,13 +100,18 @@ export const copyPlan = (
   };
 };
 
+const refersToMissingPreset = (data: AppData, changes: PlanChanges): boolean =>
+  'boxPresetId' in changes &&
+  changes.boxPresetId !== null &&
+  !data.boxes.some((preset) => preset.id === changes.boxPresetId);
+
 export const updatePlan = (
   data: AppData,
   planId: string,
   changes: PlanChanges,
   { timestamp }: OperationContext,
 ): AppData =>
-  isPlanEditable(data, planId)
+  isPlanEditable(data, planId) && !refersToMissingPreset(data, changes)
     ? {
         ...data,
         plans: updateRecord<PackPlan>(data.plans, planId, { ...changes, updatedAt: timestamp }),

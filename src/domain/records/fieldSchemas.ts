@@ -23,7 +23,9 @@ export const createIntegerSchema = (range: { min: number; max: number }): z.ZodI
 export const idSchema = z.string().min(1);
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite(convertToUtc);
+  .overwrite(convertToUtc)
+  // An offset can move the UTC year out of 0000 to 9999, a form that the next launch would reject.
+  .refine((timestamp) => timestamp.length === UTC_TIMESTAMP_LENGTH);
 export const positiveNumberSchema = z.number().positive();
 export const moneySchema = z.number().nonnegative().max(MAX_TYPED_NUMBER).nullable();
 export const currencySchema = z.enum(getCurrencyCodes());

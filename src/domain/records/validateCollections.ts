@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { createRecordSchemas } from './createRecordSchemas';
 import { DEFAULT_SETTINGS } from './defaults';
 import { UNIT_SYSTEMS } from './enums';
+import { getCompiledSchemas } from './getCompiledSchemas';
 import type { AppData, CollectionName, UnitSystem } from './types';
 
 const MAX_EXAMPLE_COUNT = 3;
@@ -43,7 +43,7 @@ export const validateCollections = (
   collections: RawCollections,
   unitSystem = readUnitSystem(collections.settings) ?? DEFAULT_SETTINGS.unitSystem,
 ): ValidationResult => {
-  const schemas = createRecordSchemas(unitSystem);
+  const schemas = getCompiledSchemas(unitSystem);
   const examples: InvalidRecord[] = [];
   let invalidRecordCount = 0;
 
@@ -51,11 +51,11 @@ export const validateCollections = (
     collection: CollectionName,
     index: number,
     record: unknown,
-    getCause: () => InvalidRecord['cause'] | undefined,
+    cause: InvalidRecord['cause'] | undefined,
   ): void => {
     invalidRecordCount += 1;
-    const cause = examples.length < MAX_EXAMPLE_COUNT ? getCause() : undefined;
-    if (cause) examples.push({ collection, index, record, cause });
+    if (cause && examples.length < MAX_EXAMPLE_COUNT)
+      examples.push({ collection, index, record, cause });
   };
 
   const validateList = <T extends { id: string }>(
@@ -63,28 +63,26 @@ export const validateCollections = (
     schema: z.ZodType<T>,
     reference?: { field: keyof T & string; ids: Set<unknown> },
   ): { records: T[]; ids: Set<unknown> } => {
-    const compiledSchema = z.compile(schema);
     const records: T[] = [];
     const ids = new Set<unknown>();
 
     collections[name].forEach((record, index) => {
-      const result = compiledSchema.safeParse(record);
+      // Listing the issues of a record is slow, so it is skipped once no example is needed.
+      const isOnlyCounted = invalidRecordCount >= MAX_EXAMPLE_COUNT && !schema.validate(record);
+      const result = isOnlyCounted ? undefined : schema.safeParse(record);
 
-      if (!result.success) {
+      if (!result?.success) {
         ids.add(getRawId(record));
-        reportRecord(name, index, record, () => result.error.issues[0]);
+        reportRecord(name, index, record, result?.error.issues[0]);
       } else if (ids.has(result.data.id)) {
-        reportRecord(name, index, record, () => ({ code: 'duplicateId', path: ['id'] }));
+        reportRecord(name, index, record, { code: 'duplicateId', path: ['id'] });
       } else {
         ids.add(result.data.id);
         records.push(result.data);
 
         const referencedId = reference && result.data[reference.field];
         if (referencedId && !reference.ids.has(referencedId)) {
-          reportRecord(name, index, record, () => ({
-            code: 'missingReference',
-            path: [reference.field],
-          }));
+          reportRecord(name, index, record, { code: 'missingReference', path: [reference.field] });
         }
       }
     });
@@ -101,7 +99,7 @@ export const validateCollections = (
   });
   const settings = schemas.settings.safeParse(collections.settings);
   if (!settings.success) {
-    reportRecord('settings', 0, collections.settings, () => settings.error.issues[0]);
+    reportRecord('settings', 0, collections.settings, settings.error.issues[0]);
   }
 
   return {

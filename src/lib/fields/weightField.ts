@@ -24,14 +24,21 @@ export type WeightField = Field<number, WeightText> & {
 export const createWeightField = (formatter: Formatter, blankMessage?: string): WeightField => {
   const { decimalSeparator, formatNumber, unitSystem } = formatter;
 
+  // A required weight of 0 must not look blank.
+  const zeroText = blankMessage ? formatNumber(0) : '';
+
   const formatMetric = (kilograms: number, unit: MetricWeightUnit): WeightText => ({
     unit,
     amount:
-      kilograms === 0 ? '' : formatNumber(kilograms * (unit === 'g' ? GRAMS_PER_KILOGRAM : 1)),
+      kilograms === 0
+        ? zeroText
+        : formatNumber(kilograms * (unit === 'g' ? GRAMS_PER_KILOGRAM : 1)),
     ounces: '',
   });
 
   const formatImperial = (pounds: number): WeightText => {
+    if (pounds === 0) return { unit: 'lb', amount: zeroText, ounces: '' };
+
     const totalOunces = pounds * OUNCES_PER_POUND;
     const wholePounds = Math.floor(
       roundHalfUp(totalOunces, SHOWN_DECIMAL_COUNT) / OUNCES_PER_POUND,

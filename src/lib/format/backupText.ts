@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type BackupFailure, MAX_BACKUP_MEGABYTES } from '@/domain/backup/parseBackup';
+import { MAX_BACKUP_MEGABYTES, MAX_BACKUP_RECORD_COUNT } from '@/domain/backup/backupLimits';
+import type { BackupFailure } from '@/domain/backup/parseBackup';
 import type { AppData, CollectionName } from '@/domain/records/types';
 import type { InvalidRecord } from '@/domain/records/validateCollections';
 
@@ -31,9 +32,15 @@ const recordNameSchema = z.union([
 const describeCause = (cause: InvalidRecord['cause']): string => {
   if (cause.code === 'duplicateId') return 'is used twice';
   if (cause.code === 'missingReference') return 'refers to a record that is not in the file';
-  if (cause.code === 'invalid_type') return 'is missing or has the wrong kind of value';
+  if (cause.code === 'invalid_type') {
+    return cause.expected === 'int'
+      ? 'is not a whole number'
+      : 'is missing or has the wrong kind of value';
+  }
   if (cause.code === 'too_big') return cause.origin === 'string' ? 'is too long' : 'is too large';
-  if (cause.code === 'too_small' && cause.origin !== 'string') {
+  if (cause.code === 'too_small') {
+    if (cause.origin === 'string') return 'is blank';
+
     return `must be ${cause.inclusive ? 'at least' : 'more than'} ${cause.minimum}`;
   }
   if (cause.code === 'invalid_format') {
@@ -57,6 +64,8 @@ export const describeBackupFailure = (failure: BackupFailure): string => {
   switch (failure.reason) {
     case 'tooLarge':
       return `The file is larger than ${MAX_BACKUP_MEGABYTES} MB.`;
+    case 'tooComplex':
+      return `The file has more than ${MAX_BACKUP_RECORD_COUNT} records, or is nested too deeply.`;
     case 'notJson':
       return 'The file is not JSON in UTF-8. It may be cut short, or saved in another encoding.';
     case 'newerVersion':

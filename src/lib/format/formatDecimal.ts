@@ -3,6 +3,9 @@ import type { DecimalSeparator } from '@/domain/numbers/parseNumberInput';
 
 const MAX_EXTENDED_DECIMAL_COUNT = 20;
 
+// From this value on, `toFixed` returns exponential notation.
+const MIN_EXPONENTIAL_VALUE = 1e21;
+
 export type DecimalRange = { min: number; max: number };
 
 /**
@@ -14,6 +17,8 @@ export const formatDecimal = (
   { min, max }: DecimalRange,
   decimalSeparator: DecimalSeparator,
 ): string => {
+  if (value >= MIN_EXPONENTIAL_VALUE) return value.toLocaleString('en-US', { useGrouping: false });
+
   let decimalCount = max;
   while (
     value !== 0 &&
