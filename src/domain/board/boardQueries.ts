@@ -4,22 +4,18 @@ import type { PackPlan } from '@/domain/records/types';
 import { normalizeForSearch } from '@/domain/text/normalizeForSearch';
 
 import { mapLanes } from './mapLanes';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Board, PlanView } from './types';
-
-// Each keystroke of a search reads every title, so a title is normalized only once.
-const searchTextByPlan = new WeakMap<PackPlan, string>();
 
 export type BoardFilter = { query: string; isBlockedOnly: boolean };
 
-const getSearchText = (plan: PackPlan): string => {
-  let searchText = searchTextByPlan.get(plan);
-  if (searchText === undefined) {
-    searchText = normalizeForSearch(plan.title);
-    searchTextByPlan.set(plan, searchText);
-  }
+// Each keystroke of a search reads every title, so a title is normalized only once.
+const getSearchText = memoizeByIdentity((plan: PackPlan) => normalizeForSearch(plan.title));
 
-  return searchText;
-};
+// An edit leaves the long Handed off lane as it is, so it is not counted again.
+const countBlockedViews = memoizeByIdentity(
+  (views: readonly PlanView[]) => views.filter(isBlocked).length,
+);
 
 export const isFilterActive = ({ query, isBlockedOnly }: BoardFilter): boolean =>
   isBlockedOnly || query.trim() !== '';
@@ -47,4 +43,4 @@ export const countPlans = (board: Board): number =>
   LANES.reduce((count, lane) => count + board[lane].length, 0);
 
 export const countBlockedPlans = (board: Board): number =>
-  LANES.reduce((count, lane) => count + board[lane].filter(isBlocked).length, 0);
+  LANES.reduce((count, lane) => count + countBlockedViews(board[lane]), 0);

@@ -1,26 +1,41 @@
 import { getPresetBox } from '@/domain/boxes/presetOperations';
 import { evaluatePlan } from '@/domain/evaluation/evaluatePlan';
 import type { PlanInput } from '@/domain/evaluation/types';
-import { sortRecords } from '@/domain/records/recordLists';
+import { compareSortIndex } from '@/domain/records/recordLists';
 import type { AppData, Box, PackPlan } from '@/domain/records/types';
 import { compareDescending } from '@/domain/text/compareDescending';
 
 import { mapLanes } from './mapLanes';
 import type { Board, PlanView } from './types';
 
-const groupByPlanId = <T extends { planId: string }>(rows: readonly T[]): Map<string, T[]> => {
+/** Returns the rows of each plan, in order of `sortIndex`. */
+const groupByPlanId = <T extends { planId: string; sortIndex: number }>(
+  rows: readonly T[],
+): Map<string, T[]> => {
   const groups = new Map<string, T[]>();
+  const unsortedGroups = new Set<T[]>();
   for (const row of rows) {
-    const group = groups.get(row.planId);
-    if (group) group.push(row);
-    else groups.set(row.planId, [row]);
+    let group = groups.get(row.planId);
+    if (!group) {
+      group = [];
+      groups.set(row.planId, group);
+    }
+
+    // Most rows are stored in order, and sorting every group would slow the launch.
+    if (row.sortIndex !== group.length) unsortedGroups.add(group);
+    group.push(row);
   }
+  for (const group of unsortedGroups) group.sort(compareSortIndex);
 
   return groups;
 };
 
 export const createPlanView = (input: PlanInput): PlanView => ({
-  ...input,
+  plan: input.plan,
+  box: input.box,
+  items: input.items,
+  checklist: input.checklist,
+  settings: input.settings,
   evaluation: evaluatePlan(input),
 });
 
@@ -40,17 +55,18 @@ export const buildBoard = ({ boxes, plans, items, checklist, settings }: AppData
       ? customBox && { ...customBox, name: null }
       : (boxByPresetId.get(boxPresetId) ?? null);
 
-  const views = plans.map((plan) =>
-    createPlanView({
-      plan,
-      box: getBox(plan),
-      items: sortRecords(itemsByPlanId.get(plan.id) ?? []),
-      checklist: sortRecords(checklistByPlanId.get(plan.id) ?? []),
-      settings,
-    }),
-  );
+  const board = mapLanes((): PlanView[] => []);
+  for (const plan of plans) {
+    board[plan.lane].push(
+      createPlanView({
+        plan,
+        box: getBox(plan),
+        items: itemsByPlanId.get(plan.id) ?? [],
+        checklist: checklistByPlanId.get(plan.id) ?? [],
+        settings,
+      }),
+    );
+  }
 
-  return mapLanes((lane) =>
-    views.filter(({ plan }) => plan.lane === lane).sort(compareNewestFirst),
-  );
+  return mapLanes((lane) => board[lane].sort(compareNewestFirst));
 };

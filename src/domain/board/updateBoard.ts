@@ -1,23 +1,55 @@
-import type { AppData } from '@/domain/records/types';
+import { findRecordIndex } from '@/domain/records/recordLists';
+import type { AppData, Settings } from '@/domain/records/types';
 
-import { buildBoard, compareNewestFirst } from './buildBoard';
+import { findPlanView } from './boardQueries';
+import { buildBoard, compareNewestFirst, createPlanView } from './buildBoard';
+import { findChangedRecords } from './findChangedRecords';
 import { mapLanes } from './mapLanes';
 import type { Board } from './types';
 
-/** Returns the records of both lists that lie between their common prefix and common suffix. */
-const findChangedRecords = <T>(before: readonly T[], after: readonly T[]): T[] => {
-  if (before === after) return [];
+// Each changed plan is looked up by a scan, so beyond this count a full rebuild is faster.
+const MAX_CHANGED_PLAN_COUNT = 50;
 
-  let start = 0;
-  let beforeEnd = before.length;
-  let afterEnd = after.length;
-  while (start < beforeEnd && before[start] === after[start]) start += 1;
-  while (beforeEnd > start && afterEnd > start && before[beforeEnd - 1] === after[afterEnd - 1]) {
-    beforeEnd -= 1;
-    afterEnd -= 1;
-  }
+const findChangedPlanIds = (before: AppData, after: AppData): Set<string> =>
+  new Set([
+    ...findChangedRecords(before.plans, after.plans).map((plan) => plan.id),
+    ...findChangedRecords(before.items, after.items).map((item) => item.planId),
+    ...findChangedRecords(before.checklist, after.checklist).map((item) => item.planId),
+  ]);
 
-  return [...before.slice(start, beforeEnd), ...after.slice(start, afterEnd)];
+const applySettings = (board: Board, settings: Settings): Board =>
+  mapLanes((lane) => board[lane].map((view) => createPlanView({ ...view, settings })));
+
+const replaceViews = (
+  board: Board,
+  before: AppData,
+  after: AppData,
+  planIds: Set<string>,
+): Board => {
+  const oldViews = [...planIds].flatMap((planId) => findPlanView(board, planId) ?? []);
+
+  // The rows of an unchanged collection come from the old views, which saves a scan of it.
+  const newViews = buildBoard({
+    ...after,
+    plans: [...planIds].flatMap((id) => after.plans[findRecordIndex(after.plans, id)] ?? []),
+    items:
+      before.items === after.items
+        ? oldViews.flatMap((view) => view.items)
+        : after.items.filter((item) => planIds.has(item.planId)),
+    checklist:
+      before.checklist === after.checklist
+        ? oldViews.flatMap((view) => view.checklist)
+        : after.checklist.filter((item) => planIds.has(item.planId)),
+  });
+
+  return mapLanes((lane) => {
+    const isChanged = newViews[lane].length > 0 || oldViews.some(({ plan }) => plan.lane === lane);
+    if (!isChanged) return board[lane];
+
+    const keptViews = board[lane].filter(({ plan }) => !planIds.has(plan.id));
+
+    return [...newViews[lane], ...keptViews].sort(compareNewestFirst);
+  });
 };
 
 /**
@@ -25,26 +57,14 @@ const findChangedRecords = <T>(before: readonly T[], after: readonly T[]): T[] =
  * changed are evaluated again; the other views, and lanes without a change, keep their identity.
  */
 export const updateBoard = (board: Board, before: AppData, after: AppData): Board => {
-  if (before.boxes !== after.boxes || before.settings !== after.settings) return buildBoard(after);
+  if (before.boxes !== after.boxes) return buildBoard(after);
 
-  const changedIds = new Set([
-    ...findChangedRecords(before.plans, after.plans).map((plan) => plan.id),
-    ...findChangedRecords(before.items, after.items).map((item) => item.planId),
-    ...findChangedRecords(before.checklist, after.checklist).map((item) => item.planId),
-  ]);
-  const changedViews = buildBoard({
-    ...after,
-    plans: after.plans.filter((plan) => changedIds.has(plan.id)),
-    items: after.items.filter((item) => changedIds.has(item.planId)),
-    checklist: after.checklist.filter((item) => changedIds.has(item.planId)),
-  });
+  const planIds = findChangedPlanIds(before, after);
+  if (planIds.size > MAX_CHANGED_PLAN_COUNT) return buildBoard(after);
 
-  return mapLanes((lane) => {
-    const keptViews = board[lane].filter((view) => !changedIds.has(view.plan.id));
-    const isUnchanged = keptViews.length === board[lane].length && changedViews[lane].length === 0;
+  const updatedBoard = planIds.size === 0 ? board : replaceViews(board, before, after, planIds);
 
-    return isUnchanged
-      ? board[lane]
-      : [...changedViews[lane], ...keptViews].sort(compareNewestFirst);
-  });
+  return before.settings === after.settings
+    ? updatedBoard
+    : applySettings(updatedBoard, after.settings);
 };

@@ -44,7 +44,7 @@ export const evaluatePlan = (input: PlanInput): Evaluation => {
     fitPct,
     voidState,
     actualWeight: removeFloatError(actualWeight),
-    dimWeight: dimWeight === null ? null : removeFloatError(dimWeight),
+    dimWeight,
     billableWeight: roundUp(Math.max(actualWeight, dimWeight ?? 0), 1),
     budgetState: getBudgetState(plan),
     blockers,

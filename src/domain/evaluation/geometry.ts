@@ -7,7 +7,10 @@ const getMiddleSide = ({ l, w, h }: Dimensions): number =>
 export const getVolume = ({ l, w, h }: Dimensions): number => l * w * h;
 
 /** Compares the longest, the middle and the shortest sides of `item` and `box`. */
-export const fitsInAnyOrientation = (item: Dimensions, box: Dimensions): boolean =>
+const fitsWhenRotated = (item: Dimensions, box: Dimensions): boolean =>
   !isGreater(Math.max(item.l, item.w, item.h), Math.max(box.l, box.w, box.h)) &&
   !isGreater(getMiddleSide(item), getMiddleSide(box)) &&
   !isGreater(Math.min(item.l, item.w, item.h), Math.min(box.l, box.w, box.h));
+
+export const fitsInAnyOrientation = (item: Dimensions, box: Dimensions): boolean =>
+  (item.l <= box.l && item.w <= box.w && item.h <= box.h) || fitsWhenRotated(item, box);
