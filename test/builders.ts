@@ -86,3 +86,14 @@ export const buildPlanView = (overrides = {}) => createPlanView(buildPlanInput(o
 
 export const buildFormatter = (overrides = {}) =>
   createFormatter({ unitSystem: 'metric', currency: 'USD', decimalSeparator: '.', ...overrides });
+
+export const OPERATION_TIMESTAMP = '2027-01-10T22:05:00.000Z';
+
+export const buildContext = () => {
+  let lastId = 0;
+
+  return { timestamp: OPERATION_TIMESTAMP, generateId: () => `new-${++lastId}` };
+};
+
+export const buildBackupText = (overrides = {}) =>
+  JSON.stringify({ schemaVersion: 1, ...buildAppData(), ...overrides });
