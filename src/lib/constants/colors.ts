@@ -61,6 +61,8 @@ export const COLOR_SCHEMES = {
   },
 };
 
+export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.12)';
+
 export const KRAFT_COLORS = { top: '#EED5AC', left: '#DDB985', right: '#C49A5E', edge: '#9C7847' };
 
 export type ColorTokens = typeof LIGHT_TOKENS;

@@ -9,7 +9,7 @@ export type KeyValueStorage = {
   set: (key: string, value: string) => void;
   remove: (key: string) => void;
 
-  /** Deletes the store's files. The next call of another method opens an empty store. */
+  /** Removes every key, and leaves none of the old text in the store's files. */
   erase: () => void;
 };
 

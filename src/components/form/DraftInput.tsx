@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import type { FieldBinding } from '@/lib/types/FieldBinding';
+
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+
+export type DraftInputProps<Value> = Omit<AppTextInputProps, 'ref' | 'value' | 'onChangeText'> & {
+  binding: FieldBinding<Value>;
+};
+
+export const DraftInput = <Value,>({
+  binding: { draft, error, inputRef, onChange, onFocus, onBlur, onNext },
+  color,
+  ...inputProps
+}: DraftInputProps<Value>): ReactElement => (
+  <AppTextInput
+    ref={inputRef}
+    value={draft.text}
+    color={error ? 'red' : color}
+    accessibilityHint={error}
+    returnKeyType={onNext ? 'next' : 'done'}
+    submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+    onChangeText={(text) => onChange({ text })}
+    onFocus={onFocus}
+    onBlur={onBlur}
+    onSubmitEditing={onNext}
+    {...inputProps}
+  />
+);

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { DraftInput, type DraftInputProps } from './DraftInput';
+
+export const NumberInput = <Value,>(props: DraftInputProps<Value>): ReactElement => (
+  <DraftInput inputMode="decimal" autoCorrect={false} selectTextOnFocus {...props} />
+);

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/text/AppText';
+import { BLANK_VALUE } from '@/lib/format/labels';
+
+import { DraftInput, type DraftInputProps } from './DraftInput';
+import { FieldMessage } from './FieldMessage';
+import { getLengthHint } from './getLengthHint';
+
+type TextRowProps = DraftInputProps<string> & {
+  label: string;
+  maxLength: number;
+
+  /** Whether the return key starts a new line. */
+  isNote?: boolean;
+};
+
+/** A label above text that wraps. The input covers the whole row, so any tap on it focuses. */
+export const TextRow = ({ label, isNote = false, ...inputProps }: TextRowProps): ReactElement => {
+  const { binding, maxLength, readOnly } = inputProps;
+
+  return (
+    <View className="px-4">
+      <AppText aria-hidden variant="caption" color="textSecondary" className="-mb-3 pt-2">
+        {label}
+      </AppText>
+      <DraftInput
+        aria-label={label}
+        multiline
+        className="px-0 pb-2.5 pt-3.5"
+        {...(isNote && { returnKeyType: 'default', submitBehavior: 'newline' })}
+        {...inputProps}
+        {...(readOnly && { placeholder: BLANK_VALUE })}
+      />
+      <FieldMessage
+        error={binding.error}
+        hint={readOnly ? undefined : getLengthHint(binding.draft.text, maxLength)}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,83 @@
+import { type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { AppText } from '@/components/text/AppText';
+import type { WeightField, WeightText } from '@/lib/fields/weightField';
+import type { FieldBinding } from '@/lib/types/FieldBinding';
+
+import { FieldRow } from './FieldRow';
+import { NumberInput } from './NumberInput';
+import { SegmentedControl } from './SegmentedControl';
+
+const METRIC_OPTIONS = [
+  { value: 'kg', label: 'kg' },
+  { value: 'g', label: 'g' },
+] as const;
+
+type WeightRowProps = {
+  label: string;
+  field: WeightField;
+  binding: FieldBinding<number, WeightText>;
+  readOnly?: boolean;
+};
+
+/** Pounds and ounces in two inputs, or one input with a switch between kg and g. */
+export const WeightRow = ({ label, field, binding, readOnly }: WeightRowProps): ReactElement => {
+  const ouncesInputRef = useRef<TextInput>(null);
+
+  const { text } = binding.draft;
+
+  // `onBlur` is left out: the draft outlives the focus, so that the unit can change after typing.
+  const bindPart = (part: 'amount' | 'ounces'): FieldBinding<number> => ({
+    draft: { text: text[part] },
+    error: binding.error,
+    inputRef: part === 'amount' ? binding.inputRef : ouncesInputRef,
+    onChange: (draft) => binding.onChange({ text: { ...text, [part]: draft.text } }),
+    onFocus: binding.onFocus,
+    onNext:
+      part === 'amount' && text.unit === 'lb'
+        ? () => ouncesInputRef.current?.focus()
+        : binding.onNext,
+  });
+
+  const renderUnit = (unit: string): ReactElement => (
+    <AppText variant="subtitle" color="textSecondary">
+      {unit}
+    </AppText>
+  );
+
+  return (
+    <FieldRow label={label} error={binding.error}>
+      <NumberInput
+        aria-label={text.unit === 'lb' ? `${label}, pounds` : label}
+        binding={bindPart('amount')}
+        placeholder="0"
+        readOnly={readOnly}
+        className="w-14 grow px-0 text-right"
+      />
+      {text.unit === 'lb' || readOnly ? (
+        renderUnit(text.unit)
+      ) : (
+        <SegmentedControl
+          label={`${label} unit`}
+          options={METRIC_OPTIONS}
+          value={text.unit}
+          isCompact
+          onChange={(unit) => binding.onChange(field.changeUnit(binding.draft, unit))}
+        />
+      )}
+      {text.unit === 'lb' && (
+        <>
+          <NumberInput
+            aria-label={`${label}, ounces`}
+            binding={bindPart('ounces')}
+            placeholder="0"
+            readOnly={readOnly}
+            className="w-16 px-0 text-right"
+          />
+          {renderUnit('oz')}
+        </>
+      )}
+    </FieldRow>
+  );
+};

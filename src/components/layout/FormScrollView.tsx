@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useFloatingBarLayout } from '@/hooks/useFloatingBarLayout';
+import type { ScrollHandler } from '@/hooks/useScrollOffset';
+import { HEADER_FADE_HEIGHT, ROW_HEIGHT } from '@/lib/constants/layout';
+
+import { FadingViewport } from './FadingViewport';
+
+type FormScrollViewProps = { onScroll?: ScrollHandler; children: ReactNode };
+
+/** The body of a page. Keeps the focused input and its message above the keyboard and the bar. */
+export const FormScrollView = ({ onScroll, children }: FormScrollViewProps): ReactElement => {
+  const { barClearance, contentPadding } = useFloatingBarLayout();
+
+  return (
+    <FadingViewport>
+      <KeyboardAwareScrollView
+        bottomOffset={barClearance + ROW_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+      >
+        <View
+          className="w-full max-w-form gap-4 self-center px-4"
+          style={{ paddingTop: HEADER_FADE_HEIGHT, paddingBottom: contentPadding }}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </FadingViewport>
+  );
+};

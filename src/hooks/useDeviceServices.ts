@@ -1,0 +1,7 @@
+import type { DeviceServices } from '@/lib/types/DeviceServices';
+import { DeviceServicesContext } from '@/providers/DeviceServicesProvider';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const useDeviceServices = (): DeviceServices =>
+  useRequiredContext(DeviceServicesContext, 'DeviceServicesProvider');

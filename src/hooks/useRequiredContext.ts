@@ -1,0 +1,8 @@
+import { type Context, use } from 'react';
+
+export const useRequiredContext = <T>(context: Context<T | null>, providerName: string): T => {
+  const value = use(context);
+  if (value === null) throw new Error(`The component must be rendered inside ${providerName}.`);
+
+  return value;
+};

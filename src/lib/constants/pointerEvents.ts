@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const POINTER_EVENTS = StyleSheet.create({
+  none: { pointerEvents: 'none' },
+  childrenOnly: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,41 @@
+import { hasInfeasibilityProof } from '@/domain/arrangement/hasInfeasibilityProof';
+import type { PlanView } from '@/domain/board/types';
+import type { Formatter } from '@/lib/format/createFormatter';
+import { FIT_STATUS_LABELS, VOID_STATE_LABELS } from '@/lib/format/labels';
+import { describeBlockerCount, describeNextAction, getBoxName } from '@/lib/format/planText';
+import { splitLines } from '@/lib/format/splitLines';
+
+type CardFacts = Record<'destination' | 'boxName' | 'fit' | 'weight' | 'nextAction', string> & {
+  warning: string | null;
+
+  /** All facts as one sentence, for screen readers. */
+  summary: string;
+};
+
+export const getCardFacts = (
+  { plan, box, items, evaluation }: PlanView,
+  formatter: Formatter,
+): CardFacts => {
+  const destination = splitLines(plan.destinationNote)[0] ?? 'No destination';
+  const boxName = box ? getBoxName(box) : 'No box';
+  const fit = formatter.formatFit(evaluation.fitPct);
+  const weight = formatter.formatBillableWeight(evaluation.billableWeight);
+  const nextAction = describeNextAction(evaluation.nextAction);
+  const isInfeasible = plan.lane !== 'handedOff' && box && hasInfeasibilityProof(box, items);
+  const warning = isInfeasible ? FIT_STATUS_LABELS.infeasible : null;
+
+  const summary = [
+    plan.title,
+    destination,
+    boxName,
+    evaluation.voidState && `fit ${fit} (${VOID_STATE_LABELS[evaluation.voidState]})`,
+    warning,
+    `${weight} billable`,
+    describeBlockerCount(evaluation.blockers.length),
+    `next: ${nextAction}`,
+  ]
+    .filter((part) => part !== null)
+    .join(', ');
+
+  return { destination, boxName, fit, weight, nextAction, warning, summary };
+};

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components/buttons/Touchable';
+import { AppText } from '@/components/text/AppText';
+import type { Board } from '@/domain/board/types';
+import { LANES } from '@/domain/records/enums';
+import type { Lane } from '@/domain/records/types';
+import { LANE_STYLES } from '@/lib/constants/statusStyles';
+import { LANE_LABELS } from '@/lib/format/labels';
+import { describeLane } from '@/screens/board/describeLane';
+
+type LaneStripProps = { board: Board; activeLane?: Lane; onSelect: (lane: Lane) => void };
+
+export const LaneStrip = ({ board, activeLane, onSelect }: LaneStripProps): ReactElement => (
+  <View role="tablist" className="flex-row flex-wrap px-4 pt-2.5">
+    {LANES.map((lane) => {
+      const isActive = lane === activeLane;
+
+      return (
+        <Touchable
+          key={lane}
+          role="tab"
+          aria-label={describeLane(lane, board[lane].length)}
+          aria-selected={isActive}
+          className={`min-h-row grow items-center justify-center rounded-xl px-1.5 py-1 ${isActive ? 'bg-surface' : ''}`}
+          onPress={() => onSelect(lane)}
+        >
+          <AppText variant="title" color={LANE_STYLES[lane].color}>
+            {board[lane].length}
+          </AppText>
+          <AppText variant="chip" color={isActive ? 'textPrimary' : 'textSecondary'}>
+            {LANE_LABELS[lane]}
+          </AppText>
+        </Touchable>
+      );
+    })}
+  </View>
+);

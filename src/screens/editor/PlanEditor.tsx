@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { Page } from '@/components/layout/Page';
+import type { PlanView } from '@/domain/board/types';
+import { useScrollOffset } from '@/hooks/useScrollOffset';
+import type { OpenPlan } from '@/lib/types/OpenPlan';
+import { usePlanMenuEntries } from '@/screens/shared/usePlanMenuEntries';
+
+import { ActionBar } from './ActionBar';
+import { BoxSection } from './box/BoxSection';
+import { EditorHeader } from './header/EditorHeader';
+import { HandedOffNotice } from './header/HandedOffNotice';
+import { PlanChips } from './header/PlanChips';
+import { TitleInput } from './header/TitleInput';
+import { isHandedOff } from './isHandedOff';
+import { ItemsSection } from './items/ItemsSection';
+import { OrderSection } from './order/OrderSection';
+import { PostageSection } from './order/PostageSection';
+import { ResultsPanel } from './results/ResultsPanel';
+import { useNextAction } from './useNextAction';
+
+export type PlanEditorProps = {
+  view: PlanView;
+  isNew: boolean;
+  onClose: () => void;
+  onOpenPacket: () => void;
+  onOpenPlan: OpenPlan;
+};
+
+export const PlanEditor = ({
+  view,
+  isNew,
+  onClose,
+  onOpenPacket,
+  onOpenPlan,
+}: PlanEditorProps): ReactElement => {
+  const [scrollOffset, handleScroll] = useScrollOffset();
+  const { getLaneEntries, getPlanEntries } = usePlanMenuEntries(view, onOpenPlan);
+  const { inputRefs, onAction, onOpenChecklist } = useNextAction(view, onClose);
+
+  const { plan, box, items } = view;
+  const isReadOnly = isHandedOff(plan);
+
+  return (
+    <Page>
+      <EditorHeader
+        title={plan.title}
+        scrollOffset={scrollOffset}
+        getMenuEntries={getPlanEntries}
+        onClose={onClose}
+        onOpenChecklist={onOpenChecklist}
+        onOpenPacket={onOpenPacket}
+      />
+      <FormScrollView onScroll={handleScroll}>
+        <View className="-mb-3 -mt-2">
+          <TitleInput plan={plan} isNew={isNew} />
+          <PlanChips
+            view={view}
+            getLaneEntries={getLaneEntries}
+            onOpenChecklist={onOpenChecklist}
+          />
+        </View>
+        {plan.handedOffAt !== null && (
+          <HandedOffNotice planId={plan.id} handedOffAt={plan.handedOffAt} />
+        )}
+        <ResultsPanel view={view} onAction={onAction} />
+        <ItemsSection planId={plan.id} items={items} isReadOnly={isReadOnly} />
+        <BoxSection plan={plan} box={box} />
+        <PostageSection plan={plan} inputRefs={inputRefs} />
+        <OrderSection plan={plan} inputRefs={inputRefs} />
+      </FormScrollView>
+      <ActionBar view={view} onAction={onAction} />
+    </Page>
+  );
+};

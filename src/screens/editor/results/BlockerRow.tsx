@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/form/ListRow';
+import { FadeInView } from '@/components/layout/FadeInView';
+import type { PlanView } from '@/domain/board/types';
+import type { Blocker } from '@/domain/evaluation/types';
+import { describeBlocker } from '@/lib/format/planText';
+import { MOVE_BACK_LABEL } from '@/screens/editor/ActionBar';
+import { isHandedOff } from '@/screens/editor/isHandedOff';
+import type { ActionHandler } from '@/screens/editor/useNextAction';
+
+type BlockerRowProps = { view: PlanView; blocker: Blocker; onAction: ActionHandler };
+
+const getCaption = ({ plan, evaluation }: PlanView, blocker: Blocker): string | undefined => {
+  if (isHandedOff(plan)) return MOVE_BACK_LABEL;
+
+  return blocker.kind === 'voidRisk' && evaluation.hasFragileItem
+    ? 'Padding is not counted, so measure fragile items as wrapped.'
+    : undefined;
+};
+
+export const BlockerRow = ({ view, blocker, onAction }: BlockerRowProps): ReactElement => (
+  <FadeInView>
+    <ListRow
+      icon="blocker"
+      iconColor="red"
+      label={describeBlocker(blocker)}
+      caption={getCaption(view, blocker)}
+      onPress={() => onAction(blocker.kind)}
+    />
+  </FadeInView>
+);

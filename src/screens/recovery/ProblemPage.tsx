@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { EmptyState } from '@/components/layout/EmptyState';
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { Page } from '@/components/layout/Page';
+
+type ProblemPageProps = { title: string; message: string; children: ReactNode };
+
+export const ProblemPage = ({ title, message, children }: ProblemPageProps): ReactElement => (
+  <Page>
+    <FormScrollView>
+      <EmptyState title={title} message={message} />
+      {children}
+    </FormScrollView>
+  </Page>
+);

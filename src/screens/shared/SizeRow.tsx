@@ -1,0 +1,20 @@
+import { useAtomValue } from 'jotai';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { formatterAtom } from '@/atoms/appData';
+import { DimensionsRow } from '@/components/form/dimensions/DimensionsRow';
+
+type SizeRowProps = Pick<ComponentProps<typeof DimensionsRow>, 'bindings'>;
+
+/** `DimensionsRow` in the current unit system. */
+export const SizeRow = ({ bindings }: SizeRowProps): ReactElement => {
+  const { units, unitSystem } = useAtomValue(formatterAtom);
+
+  return (
+    <DimensionsRow
+      bindings={bindings}
+      unit={units.length}
+      hasFractionKeys={unitSystem === 'imperial'}
+    />
+  );
+};
