@@ -14,7 +14,7 @@ import type { Field } from './draft';
 import { parseNumberText } from './parseNumberText';
 import { createWeightField, type WeightField } from './weightField';
 
-export type ThresholdTexts = Record<keyof Thresholds, string>;
+type ThresholdTexts = Record<keyof Thresholds, string>;
 
 export type Fields = {
   length: Field<number>;

@@ -8,7 +8,7 @@ import { parseNumberText } from './parseNumberText';
 // The decimals that `formatNumber` shows.
 const SHOWN_DECIMAL_COUNT = 3;
 
-export type MetricWeightUnit = 'kg' | 'g';
+type MetricWeightUnit = 'kg' | 'g';
 
 /** `amount` is in `unit`. `ounces` is blank unless `unit` is `lb`. */
 export type WeightText = { unit: MetricWeightUnit | 'lb'; amount: string; ounces: string };
