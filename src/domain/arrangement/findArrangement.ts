@@ -1,6 +1,7 @@
 import type { Dimensions } from '@/domain/records/types';
 
 import { findArrangementInSteps } from './findArrangementInSteps';
+import { runSteps } from './runSteps';
 import type { Arrangement, ArrangementItem, SearchOptions } from './types';
 
 /** Runs the whole search synchronously. On the UI thread, use `requestArrangement`. */
@@ -8,9 +9,4 @@ export const findArrangement = (
   box: Dimensions,
   items: readonly ArrangementItem[],
   options?: SearchOptions,
-): Arrangement => {
-  const steps = findArrangementInSteps(box, items, options);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-};
+): Arrangement => runSteps(findArrangementInSteps(box, items, options));

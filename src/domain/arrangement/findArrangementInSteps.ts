@@ -50,5 +50,5 @@ export function* findArrangementInSteps(
   const search = isOverCapacity ? searchForFullestPartial : searchForAllUnits;
   const blocks = yield* compactBlocks(yield* search(problem, maxIterations));
   const hasProof = problem.hasOversizedItem || isOverCapacity;
-  return createArrangement(items, blocks, problem.scale, hasProof);
+  return yield* createArrangement(items, blocks, problem.scale, hasProof);
 }

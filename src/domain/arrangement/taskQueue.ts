@@ -27,6 +27,7 @@ const runSlice = (): void => {
   }
 };
 
+/** Replaces the pending timeout, so that there is at most one, and none for an empty queue. */
 const scheduleSlice = (): void => {
   clearTimeout(timeoutId);
   timeoutId = pendingTasks.size > 0 ? setTimeout(runSlice, 0) : undefined;
@@ -41,6 +42,6 @@ export const enqueueTask = (task: Steps<void>): (() => void) => {
   scheduleSlice();
   return () => {
     pendingTasks.delete(task);
-    if (pendingTasks.size === 0) clearTimeout(timeoutId);
+    scheduleSlice();
   };
 };

@@ -1,18 +1,23 @@
-import { getBlockEnd } from '../problem/geometry';
+import { insertSorted } from '../insertSorted';
 import type { Axis, ScaledBlock } from '../problem/types';
 import type { Steps } from '../types';
 import { dropBlock } from './dropBlock';
-import { findObstacle } from './findObstacle';
 import { moveBlock } from './moveBlock';
+import { findNearestObstacle, listObstacles, projectBlock, type Projection } from './projections';
+
+const getBottom = (block: ScaledBlock): number => block.position.z;
 
 const sortBlocks = (blocks: readonly ScaledBlock[], axis: Axis): ScaledBlock[] =>
   blocks.slice().sort((a, b) => a.position[axis] - b.position[axis]);
 
 function* slideBlocks(blocks: readonly ScaledBlock[], axis: Axis): Steps<ScaledBlock[]> {
   const movedBlocks: ScaledBlock[] = [];
+  const projections: Projection[] = [];
   for (const block of sortBlocks(blocks, axis)) {
-    const obstacle = block.position[axis] > 0 ? findObstacle(block, movedBlocks, axis) : undefined;
-    movedBlocks.push(moveBlock(block, axis, obstacle ? getBlockEnd(obstacle, axis) : 0));
+    const obstacle = findNearestObstacle(listObstacles(block, projections, axis));
+    const movedBlock = moveBlock(block, axis, obstacle?.end ?? 0);
+    movedBlocks.push(movedBlock);
+    projections.push(projectBlock(movedBlock, axis));
     yield;
   }
   return movedBlocks;
@@ -20,9 +25,14 @@ function* slideBlocks(blocks: readonly ScaledBlock[], axis: Axis): Steps<ScaledB
 
 function* dropBlocks(blocks: readonly ScaledBlock[]): Steps<ScaledBlock[]> {
   const droppedBlocks: ScaledBlock[] = [];
+  const projections: Projection[] = [];
   for (const block of sortBlocks(blocks, 'z')) {
-    droppedBlocks.push(...dropBlock(block, droppedBlocks));
-    yield;
+    for (const part of yield* dropBlock(block, projections)) {
+      // Splitting can leave thousands of blocks, too many to sort in one step.
+      insertSorted(droppedBlocks, part, getBottom);
+      projections.push(projectBlock(part, 'z'));
+      yield;
+    }
   }
   return droppedBlocks;
 }
@@ -35,5 +45,5 @@ function* dropBlocks(blocks: readonly ScaledBlock[]): Steps<ScaledBlock[]> {
 export function* compactBlocks(blocks: readonly ScaledBlock[]): Steps<ScaledBlock[]> {
   const blocksAfterX = yield* slideBlocks(blocks, 'x');
   const blocksAfterY = yield* slideBlocks(blocksAfterX, 'y');
-  return sortBlocks(yield* dropBlocks(blocksAfterY), 'z');
+  return yield* dropBlocks(blocksAfterY);
 }

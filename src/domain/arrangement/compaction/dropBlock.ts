@@ -1,58 +1,55 @@
 import { getBlockEnd } from '../problem/geometry';
 import type { Axis, ScaledBlock } from '../problem/types';
-import { findObstacle } from './findObstacle';
+import type { Steps } from '../types';
 import { moveBlock } from './moveBlock';
+import { findNearestObstacle, listObstacles, type Projection } from './projections';
+
+type BlockPair = readonly [near: ScaledBlock, far: ScaledBlock];
 
 const resizeBlock = (block: ScaledBlock, axis: Axis, unitCount: number): ScaledBlock => ({
   ...block,
   unitCounts: { ...block.unitCounts, [axis]: unitCount },
 });
 
-/** The unit index on `axis` at which `block` passes an edge of `support`, if it does. */
-const findSplitIndex = (
-  block: ScaledBlock,
-  support: ScaledBlock,
-  axis: Axis,
-): number | undefined => {
-  const start = block.position[axis];
-  const firstIndex = Math.floor((support.position[axis] - start) / block.unitSize[axis]);
-  if (firstIndex > 0) return firstIndex;
-  const endIndex = Math.ceil((getBlockEnd(support, axis) - start) / block.unitSize[axis]);
-  return endIndex < block.unitCounts[axis] ? endIndex : undefined;
+const splitBlock = (block: ScaledBlock, axis: Axis, unitIndex: number): BlockPair => {
+  const near = resizeBlock(block, axis, unitIndex);
+  const far = resizeBlock(block, axis, block.unitCounts[axis] - unitIndex);
+  return [near, moveBlock(far, axis, getBlockEnd(near, axis))];
 };
 
-const dropParts = (
+/** Splits off units that lie wholly outside `start` to `end` on `axis`, if there are any. */
+const splitOverhang = (
   block: ScaledBlock,
-  lowerBlocks: readonly ScaledBlock[],
   axis: Axis,
-  splitIndex: number,
-): ScaledBlock[] => {
-  const nearPart = resizeBlock(block, axis, splitIndex);
-  const farPart = moveBlock(
-    resizeBlock(block, axis, block.unitCounts[axis] - splitIndex),
-    axis,
-    getBlockEnd(nearPart, axis),
-  );
-  const parts = [...dropBlock(nearPart, lowerBlocks), ...dropBlock(farPart, lowerBlocks)];
-  const lowestZ = Math.min(...parts.map((part) => part.position.z));
-  const isLevel = parts.every((part) => part.position.z === lowestZ);
-  return isLevel ? [moveBlock(block, 'z', lowestZ)] : parts;
+  start: number,
+  end: number,
+): BlockPair | null => {
+  const startIndex = Math.floor((start - block.position[axis]) / block.unitSize[axis]);
+  if (startIndex > 0) return splitBlock(block, axis, startIndex);
+  const endIndex = Math.ceil((end - block.position[axis]) / block.unitSize[axis]);
+  return endIndex < block.unitCounts[axis] ? splitBlock(block, axis, endIndex) : null;
 };
 
 /**
- * Lowers each column of units in `block` onto `lowerBlocks` or the floor. Columns that overhang
- * their support fall further than the rest, which splits the block.
+ * Lowers each column of units in `block` onto the floor or onto `lowerBlocks`, which are projected
+ * along z. Columns that overhang their support fall further than the rest, which splits the block.
  */
-export const dropBlock = (
+export function* dropBlock(
   block: ScaledBlock,
-  lowerBlocks: readonly ScaledBlock[],
-): ScaledBlock[] => {
-  const support = block.position.z > 0 ? findObstacle(block, lowerBlocks, 'z') : undefined;
+  lowerBlocks: readonly Projection[],
+): Steps<ScaledBlock[]> {
+  yield;
+  const obstacles = listObstacles(block, lowerBlocks, 'z');
+  const support = findNearestObstacle(obstacles);
   if (!support) return [moveBlock(block, 'z', 0)];
 
-  const xIndex = findSplitIndex(block, support, 'x');
-  if (xIndex !== undefined) return dropParts(block, lowerBlocks, 'x', xIndex);
-  const yIndex = findSplitIndex(block, support, 'y');
-  if (yIndex !== undefined) return dropParts(block, lowerBlocks, 'y', yIndex);
-  return [moveBlock(block, 'z', getBlockEnd(support, 'z'))];
-};
+  const pair =
+    splitOverhang(block, 'x', support.firstStart, support.firstEnd) ??
+    splitOverhang(block, 'y', support.secondStart, support.secondEnd);
+  if (!pair) return [moveBlock(block, 'z', support.end)];
+
+  const nearParts = yield* dropBlock(pair[0], obstacles);
+  const parts = nearParts.concat(yield* dropBlock(pair[1], obstacles));
+  const isLevel = parts.every((part) => part.position.z === support.end);
+  return isLevel ? [moveBlock(block, 'z', support.end)] : parts;
+}

@@ -1,9 +1,12 @@
-import type { Arrangement, ArrangementItem, Block, UnplacedItem } from '../types';
-import type { ScaledBlock, ScaledItem } from './types';
+import type { Arrangement, ArrangementItem, Block, Steps, Vector } from '../types';
+import type { ScaledBlock, ScaledItem, Triple } from './types';
 
-const getOriginalSide = (item: ScaledItem, scaledSide: number): number => {
-  if (scaledSide === item.shortSide) return item.originalSides[0];
-  return scaledSide === item.middleSide ? item.originalSides[1] : item.originalSides[2];
+/** Puts the item's own sides in the order of `unitSize`, so that no rounding reaches the caller. */
+const getOriginalSize = (item: ScaledItem, { x, y, z }: Triple): Vector => {
+  const [short, middle, long] = item.originalSides;
+  if (x <= y && x <= z) return y <= z ? [short, middle, long] : [short, long, middle];
+  if (y <= z) return x <= z ? [middle, short, long] : [long, short, middle];
+  return x <= y ? [middle, long, short] : [long, middle, short];
 };
 
 const unscaleBlock = (block: ScaledBlock, scale: number): Block => {
@@ -11,39 +14,32 @@ const unscaleBlock = (block: ScaledBlock, scale: number): Block => {
   return {
     itemIndex: item.itemIndex,
     position: [position.x / scale, position.y / scale, position.z / scale],
-    unitSize: [
-      getOriginalSide(item, unitSize.x),
-      getOriginalSide(item, unitSize.y),
-      getOriginalSide(item, unitSize.z),
-    ],
+    unitSize: getOriginalSize(item, unitSize),
     unitCounts: [unitCounts.x, unitCounts.y, unitCounts.z],
   };
 };
 
-const listUnplacedItems = (
+/** Converts `scaledBlocks` to the caller's unit. `hasProof` decides the status if units are left. */
+export function* createArrangement(
   items: readonly ArrangementItem[],
-  blocks: readonly ScaledBlock[],
-): UnplacedItem[] => {
-  const unplacedItems = items.map(({ count }, itemIndex) => ({ itemIndex, count }));
-  for (const { item, unitCounts } of blocks) {
-    const unplacedItem = unplacedItems[item.itemIndex];
-    if (unplacedItem) unplacedItem.count -= unitCounts.x * unitCounts.y * unitCounts.z;
-  }
-  return unplacedItems.filter(({ count }) => count > 0);
-};
-
-/** Converts `blocks` back to the caller's unit. `hasProof` decides the status if units are left. */
-export const createArrangement = (
-  items: readonly ArrangementItem[],
-  blocks: readonly ScaledBlock[],
+  scaledBlocks: readonly ScaledBlock[],
   scale: number,
   hasProof: boolean,
-): Arrangement => {
-  const unplacedItems = listUnplacedItems(items, blocks);
+): Steps<Arrangement> {
+  const blocks: Block[] = [];
+  const remainders = items.map(({ count }, itemIndex) => ({ itemIndex, count }));
+  for (const block of scaledBlocks) {
+    blocks.push(unscaleBlock(block, scale));
+    const remainder = remainders[block.item.itemIndex];
+    if (remainder) remainder.count -= block.unitCounts.x * block.unitCounts.y * block.unitCounts.z;
+    yield;
+  }
+
+  const unplacedItems = remainders.filter(({ count }) => count > 0);
   const incompleteStatus = hasProof ? 'infeasible' : 'unknown';
   return {
     status: unplacedItems.length === 0 ? 'feasible' : incompleteStatus,
-    blocks: blocks.map((block) => unscaleBlock(block, scale)),
+    blocks,
     unplacedItems,
   };
-};
+}

@@ -29,7 +29,7 @@ const exceedsCellCount = (items: readonly ScaledItem[], slot: Triple, boxSize: T
   return exceedsCapacity(demand, countCells(boxSize, slot, boxSize));
 };
 
-/** The least length of the item on each axis, and the same with one axis left undivided. */
+/** The item's least size, and the same with one axis measured by length instead of in slots. */
 const listSlotSizes = (item: ScaledItem): Triple[] => {
   const { x, y, z } = getLeastSize(item);
   return [

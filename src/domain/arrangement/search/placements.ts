@@ -1,3 +1,4 @@
+import { insertSorted } from '../insertSorted';
 import type { ScaledBlock, ScaledItem, Triple } from '../problem/types';
 import { canHold, getSpaceSize, getSpaceVolume, type Space } from './emptySpaces';
 import { listGridPatterns } from './gridPatterns';
@@ -10,13 +11,13 @@ export type Placement = { pattern: Pattern; space: Space; score: number };
 const MAX_COMPARED_SPACE_COUNT = 6;
 const MAX_PLACEMENT_COUNT = 10;
 
-/** Inserts `placement` after those with the same or a higher score, and drops any over the limit. */
+const getDescendingKey = ({ score }: Placement): number => -score;
+
 const insertPlacement = (placements: Placement[], placement: Placement): void => {
-  let index = placements.length;
-  while (index > 0 && placement.score > (placements[index - 1]?.score ?? Infinity)) index--;
-  if (index === MAX_PLACEMENT_COUNT) return;
-  placements.splice(index, 0, placement);
-  if (placements.length > MAX_PLACEMENT_COUNT) placements.pop();
+  const lowestKept = placements[MAX_PLACEMENT_COUNT - 1];
+  if (lowestKept && placement.score <= lowestKept.score) return;
+  if (lowestKept) placements.pop();
+  insertSorted(placements, placement, getDescendingKey);
 };
 
 /** Lists the best ways to place up to `unitCount` units of `item`, by descending score. */

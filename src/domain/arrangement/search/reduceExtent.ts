@@ -2,13 +2,19 @@ import { AXES, getBlockEnd, getTotalVolume, getVolume } from '../problem/geometr
 import type { Axis, Problem, ScaledBlock, Triple } from '../problem/types';
 import type { Steps } from '../types';
 import { searchBlocks } from './searchBlocks';
-import { TIGHT_STRATEGIES } from './strategies';
+import { ALL_STRATEGIES } from './strategies';
 
 // An arrangement that fills less of its bounding cuboid than this is worth another attempt.
 const MIN_EXTENT_FILL = 0.5;
 
+// With more blocks than this, a tighter arrangement overhangs and splits into many more steps.
+const MAX_BLOCK_COUNT = 50;
+
 // Each attempt shortens one side of the bounding cuboid to this fraction.
 const REDUCTION_FACTOR = 0.7;
+
+// Each attempt gets the iterations of about this many greedy passes.
+const PASS_COUNT = 3;
 
 const getExtent = (blocks: readonly ScaledBlock[]): Triple => {
   const getEnd = (axis: Axis): number =>
@@ -37,6 +43,8 @@ export function* reduceExtent(
   blocks: readonly ScaledBlock[],
   maxIterations: number,
 ): Steps<readonly ScaledBlock[]> {
+  if (blocks.length > MAX_BLOCK_COUNT) return blocks;
+
   const maxExtentVolume = getTotalVolume(problem.items) / MIN_EXTENT_FILL;
   let bestBlocks = blocks;
   let remainingIterations = maxIterations;
@@ -49,11 +57,10 @@ export function* reduceExtent(
     const smallerProblem = remainingIterations > 0 ? resizeProblem(problem, boxSize) : null;
     const limits = {
       maxIterations: remainingIterations,
-      softMaxIterations: 0,
+      softMaxIterations: PASS_COUNT * blocks.length,
       targetSkippedVolume: 0,
     };
-    const result =
-      smallerProblem && (yield* searchBlocks(smallerProblem, TIGHT_STRATEGIES, limits));
+    const result = smallerProblem && (yield* searchBlocks(smallerProblem, ALL_STRATEGIES, limits));
 
     remainingIterations -= result?.iterationCount ?? 0;
     if (result?.isComplete) {

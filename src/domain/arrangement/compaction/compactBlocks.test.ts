@@ -1,0 +1,29 @@
+import { createProblem } from '../problem/createProblem';
+import type { ScaledBlock } from '../problem/types';
+import { runSteps } from '../runSteps';
+import { buildBox, buildItem } from '../testSupport/builders';
+import { compactBlocks } from './compactBlocks';
+
+/** A row of `count` cubes of side 2 along x. */
+const buildRow = (x: number, y: number, z: number, count: number): ScaledBlock => ({
+  item: createProblem(buildBox(20, 20, 20), [buildItem(2, 2, 2)]).items[0],
+  position: { x, y, z },
+  unitSize: { x: 2, y: 2, z: 2 },
+  unitCounts: { x: count, y: 1, z: 1 },
+});
+
+it('moves a free block to the origin', () => {
+  expect(runSteps(compactBlocks([buildRow(5, 6, 7, 2)]))).toEqual([buildRow(0, 0, 0, 2)]);
+});
+
+it('splits off the units that overhang their support', () => {
+  const blocks = runSteps(compactBlocks([buildRow(0, 0, 0, 1), buildRow(0, 0, 2, 3)]));
+
+  expect(blocks).toEqual([buildRow(0, 0, 0, 1), buildRow(2, 0, 0, 2), buildRow(0, 0, 2, 1)]);
+});
+
+it('keeps a block whole on two supports of one height', () => {
+  const blocks = [buildRow(0, 0, 0, 1), buildRow(2, 0, 0, 2), buildRow(0, 0, 2, 3)];
+
+  expect(runSteps(compactBlocks(blocks))).toEqual(blocks);
+});
