@@ -3,9 +3,10 @@ import {
   getArrangementKey,
   getCachedArrangement,
   MAX_CACHE_SIZE,
+  MAX_CACHED_BLOCK_COUNT,
 } from './arrangementCache';
 import { buildBox, buildItem } from './testSupport/builders';
-import type { Arrangement } from './types';
+import type { Arrangement, Block } from './types';
 
 const ARRANGEMENT: Arrangement = { status: 'feasible', blocks: [], unplacedItems: [] };
 const BOX = buildBox(30, 20, 15);
@@ -32,4 +33,18 @@ it('evicts only the least recently stored arrangement when it is full', () => {
   for (let index = 0; index <= MAX_CACHE_SIZE; index++) cacheArrangement(`${index}`, ARRANGEMENT);
 
   expect([getCachedArrangement('0'), getCachedArrangement('1')]).toEqual([undefined, ARRANGEMENT]);
+});
+
+it('evicts an arrangement when the cached blocks exceed their limit', () => {
+  const block: Block = {
+    itemIndex: 0,
+    position: [0, 0, 0],
+    unitSize: [1, 1, 1],
+    unitCounts: [1, 1, 1],
+  };
+  cacheArrangement('large', { ...ARRANGEMENT, blocks: Array(MAX_CACHED_BLOCK_COUNT).fill(block) });
+
+  cacheArrangement('small', { ...ARRANGEMENT, blocks: [block] });
+
+  expect(getCachedArrangement('large')).toBeUndefined();
 });

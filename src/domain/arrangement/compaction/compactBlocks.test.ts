@@ -22,6 +22,16 @@ it('splits off the units that overhang their support', () => {
   expect(blocks).toEqual([buildRow(0, 0, 0, 1), buildRow(2, 0, 0, 2), buildRow(0, 0, 2, 1)]);
 });
 
+it('does not rest a unit on an overlap that is a rounding error', () => {
+  const side = 1e12;
+  const lower = { ...buildRow(0, 0, 0, 1), unitSize: { x: side + 1, y: 2, z: 2 } };
+  const upper = { ...buildRow(0, 0, 2, 2), unitSize: { x: side, y: 2, z: 2 } };
+
+  const blocks = runSteps(compactBlocks([lower, upper]));
+
+  expect(blocks.map(({ position }) => position)).toContainEqual({ x: side, y: 0, z: 0 });
+});
+
 it('keeps a block whole on two supports of one height', () => {
   const blocks = [buildRow(0, 0, 0, 1), buildRow(2, 0, 0, 2), buildRow(0, 0, 2, 3)];
 

@@ -3,7 +3,13 @@ import type { Axis, ScaledBlock } from '../problem/types';
 import type { Steps } from '../types';
 import { dropBlock } from './dropBlock';
 import { moveBlock } from './moveBlock';
-import { findNearestObstacle, listObstacles, projectBlock, type Projection } from './projections';
+import {
+  findNearestObstacle,
+  listObstacles,
+  projectBlock,
+  type Projection,
+  projectSupport,
+} from './projections';
 
 const getBottom = (block: ScaledBlock): number => block.position.z;
 
@@ -30,7 +36,7 @@ function* dropBlocks(blocks: readonly ScaledBlock[]): Steps<ScaledBlock[]> {
     for (const part of yield* dropBlock(block, projections)) {
       // Splitting can leave thousands of blocks, too many to sort in one step.
       insertSorted(droppedBlocks, part, getBottom);
-      projections.push(projectBlock(part, 'z'));
+      projections.push(projectSupport(part));
       yield;
     }
   }

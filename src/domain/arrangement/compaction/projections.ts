@@ -1,4 +1,5 @@
 import { getBlockEnd, OTHER_AXES } from '../problem/geometry';
+import { getMaxRoundingError } from '../problem/integerScale';
 import type { Axis, ScaledBlock } from '../problem/types';
 
 /** A block seen along one axis: its range on the two other axes, and its far end on that axis. */
@@ -19,6 +20,18 @@ export const projectBlock = (block: ScaledBlock, axis: Axis): Projection => {
     secondStart: block.position[secondAxis],
     secondEnd: getBlockEnd(block, secondAxis),
     end: getBlockEnd(block, axis),
+  };
+};
+
+/** Projects `block` along z, less a margin: an overlap due to rounding alone supports nothing. */
+export const projectSupport = (block: ScaledBlock): Projection => {
+  const { firstStart, firstEnd, secondStart, secondEnd, end } = projectBlock(block, 'z');
+  return {
+    firstStart: firstStart + getMaxRoundingError(firstStart),
+    firstEnd: firstEnd - getMaxRoundingError(firstEnd),
+    secondStart: secondStart + getMaxRoundingError(secondStart),
+    secondEnd: secondEnd - getMaxRoundingError(secondEnd),
+    end,
   };
 };
 

@@ -32,3 +32,7 @@ export const scaleUnitSide = (side: number, scale: number): number => {
 /** Units that fit along `side` as decimals also fit along the result after `scaleUnitSide`. */
 export const scaleBoxSide = (side: number, scale: number): number =>
   Math.max(1, Math.floor(side * scale * BOX_SIDE_FACTOR));
+
+/** How far apart two sums of scaled unit sides near `length` can be if they are equal as decimals. */
+export const getMaxRoundingError = (length: number): number =>
+  Math.floor(4 * RELATIVE_TOLERANCE * length);

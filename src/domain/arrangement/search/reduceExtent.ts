@@ -7,7 +7,7 @@ import { ALL_STRATEGIES } from './strategies';
 // An arrangement that fills less of its bounding cuboid than this is worth another attempt.
 const MIN_EXTENT_FILL = 0.5;
 
-// With more blocks than this, a tighter arrangement overhangs and splits into many more steps.
+// With more blocks than this, the attempts take far longer than the search that they refine.
 const MAX_BLOCK_COUNT = 50;
 
 // Each attempt shortens one side of the bounding cuboid to this fraction.
