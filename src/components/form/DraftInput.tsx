@@ -20,7 +20,11 @@ export const DraftInput = <Value,>({
     accessibilityHint={error}
     returnKeyType={onNext ? 'next' : 'done'}
     submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-    onChangeText={(text) => onChange({ text })}
+    onChangeText={(text) =>
+      onChange({
+        text: inputProps.submitBehavior === 'newline' ? text : text.replaceAll('\n', ' '),
+      })
+    }
     onFocus={onFocus}
     onBlur={onBlur}
     onSubmitEditing={onNext}

@@ -6,19 +6,28 @@ import { AppText } from '@/components/text/AppText';
 
 type FormSectionProps = {
   title?: string;
+
+  /** Shown between the title and the rows. */
+  accessory?: ReactNode;
   footer?: string;
 
   /** The rows. A separator is drawn between each two. */
   children: ReactNode;
 };
 
-export const FormSection = ({ title, footer, children }: FormSectionProps): ReactElement => (
+export const FormSection = ({
+  title,
+  accessory,
+  footer,
+  children,
+}: FormSectionProps): ReactElement => (
   <View className="gap-2">
     {title && (
       <AppText role="heading" variant="subtitle" color="textSecondary" className="px-1">
         {title}
       </AppText>
     )}
+    {accessory}
     <View className="overflow-hidden rounded-xl bg-surface">
       {Children.toArray(children)
         .filter(isValidElement)

@@ -12,11 +12,11 @@ type TextRowProps = DraftInputProps<string> & {
   label: string;
   maxLength: number;
 
-  /** Whether the return key starts a new line. */
+  /** Whether the text wraps, and the return key starts a new line. */
   isNote?: boolean;
 };
 
-/** A label above text that wraps. The input covers the whole row, so any tap on it focuses. */
+/** A label above a text input. */
 export const TextRow = ({ label, isNote = false, ...inputProps }: TextRowProps): ReactElement => {
   const { binding, maxLength, readOnly } = inputProps;
 
@@ -27,7 +27,7 @@ export const TextRow = ({ label, isNote = false, ...inputProps }: TextRowProps):
       </AppText>
       <DraftInput
         aria-label={label}
-        multiline
+        multiline={isNote || readOnly}
         className="px-0 pb-2.5 pt-3.5"
         {...(isNote && { returnKeyType: 'default', submitBehavior: 'newline' })}
         {...inputProps}

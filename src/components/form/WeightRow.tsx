@@ -18,11 +18,18 @@ type WeightRowProps = {
   label: string;
   field: WeightField;
   binding: FieldBinding<number, WeightText>;
+  placeholder?: string;
   readOnly?: boolean;
 };
 
 /** Pounds and ounces in two inputs, or one input with a switch between kg and g. */
-export const WeightRow = ({ label, field, binding, readOnly }: WeightRowProps): ReactElement => {
+export const WeightRow = ({
+  label,
+  field,
+  binding,
+  placeholder = '0',
+  readOnly,
+}: WeightRowProps): ReactElement => {
   const ouncesInputRef = useRef<TextInput>(null);
 
   const { text } = binding.draft;
@@ -51,7 +58,7 @@ export const WeightRow = ({ label, field, binding, readOnly }: WeightRowProps): 
       <NumberInput
         aria-label={text.unit === 'lb' ? `${label}, pounds` : label}
         binding={bindPart('amount')}
-        placeholder="0"
+        placeholder={placeholder}
         readOnly={readOnly}
         className="w-14 grow px-0 text-right"
       />
@@ -71,7 +78,7 @@ export const WeightRow = ({ label, field, binding, readOnly }: WeightRowProps): 
           <NumberInput
             aria-label={`${label}, ounces`}
             binding={bindPart('ounces')}
-            placeholder="0"
+            placeholder={placeholder}
             readOnly={readOnly}
             className="w-16 px-0 text-right"
           />

@@ -1,5 +1,6 @@
+import type { EvaluationSettings } from '@/domain/evaluation/types';
 import { findRecordIndex } from '@/domain/records/recordLists';
-import type { AppData, Settings } from '@/domain/records/types';
+import type { AppData } from '@/domain/records/types';
 
 import { findPlanView } from './boardQueries';
 import { buildBoard, compareNewestFirst, createPlanView } from './buildBoard';
@@ -17,7 +18,15 @@ const findChangedPlanIds = (before: AppData, after: AppData): Set<string> =>
     ...findChangedRecords(before.checklist, after.checklist).map((item) => item.planId),
   ]);
 
-const applySettings = (board: Board, settings: Settings): Board =>
+const hasSameEvaluationSettings = (
+  first: EvaluationSettings,
+  second: EvaluationSettings,
+): boolean =>
+  first.dimDivisor === second.dimDivisor &&
+  first.voidThreshold === second.voidThreshold &&
+  first.tightThreshold === second.tightThreshold;
+
+const applySettings = (board: Board, settings: EvaluationSettings): Board =>
   mapLanes((lane) => board[lane].map((view) => createPlanView({ ...view, settings })));
 
 const replaceViews = (
@@ -64,7 +73,7 @@ export const updateBoard = (board: Board, before: AppData, after: AppData): Boar
 
   const updatedBoard = planIds.size === 0 ? board : replaceViews(board, before, after, planIds);
 
-  return before.settings === after.settings
+  return hasSameEvaluationSettings(before.settings, after.settings)
     ? updatedBoard
     : applySettings(updatedBoard, after.settings);
 };

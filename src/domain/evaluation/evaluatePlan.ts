@@ -1,10 +1,10 @@
 import { removeFloatError, roundHalfUp, roundUp } from '@/domain/numbers/decimalArithmetic';
-import type { Lane, Settings } from '@/domain/records/types';
+import type { Lane } from '@/domain/records/types';
 
 import { getBudgetState } from './budget';
 import { findBlockers } from './findBlockers';
 import { getVolume } from './geometry';
-import type { Evaluation, NextAction, PlanInput, VoidState } from './types';
+import type { Evaluation, EvaluationSettings, NextAction, PlanInput, VoidState } from './types';
 
 const LANE_ACTIONS: Record<Lane, NextAction> = {
   planning: { kind: 'moveToReady' },
@@ -13,7 +13,7 @@ const LANE_ACTIONS: Record<Lane, NextAction> = {
   handedOff: { kind: 'done' },
 };
 
-const getVoidState = (fitPct: number, settings: Settings): VoidState => {
+const getVoidState = (fitPct: number, settings: EvaluationSettings): VoidState => {
   if (fitPct < settings.voidThreshold) return 'voidRisk';
   if (fitPct <= settings.tightThreshold) return 'good';
 

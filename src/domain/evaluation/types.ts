@@ -1,11 +1,13 @@
 import type { Box, ChecklistItem, PackItem, PackPlan, Settings } from '@/domain/records/types';
 
+export type EvaluationSettings = Pick<Settings, 'dimDivisor' | 'voidThreshold' | 'tightThreshold'>;
+
 export type PlanInput = {
   plan: PackPlan;
   box: Box | null;
   items: readonly PackItem[];
   checklist: readonly ChecklistItem[];
-  settings: Settings;
+  settings: EvaluationSettings;
 };
 
 export type VoidState = 'voidRisk' | 'good' | 'tight' | 'overstuffed';

@@ -61,7 +61,10 @@ export const createFields = (formatter: Formatter): Fields => {
 
   return {
     length: createPositiveField(12.5),
-    divisor: createPositiveField(DEFAULT_DIVISORS[formatter.unitSystem]),
+    divisor: {
+      ...createPositiveField(DEFAULT_DIVISORS[formatter.unitSystem]),
+      format: formatter.formatDivisor,
+    },
     count: createIntegerField(ITEM_COUNT_RANGE, 4),
     money: {
       format: (value) => (value === null ? '' : formatAmount(value)),

@@ -21,6 +21,9 @@ export type Formatter = FormatOptions & {
   /** Up to three decimals: "2.99". */
   formatNumber: (value: number | null) => string;
 
+  /** Up to two decimals: "166.08". */
+  formatDivisor: (value: number) => string;
+
   /** Exactly one decimal: "3.0". */
   formatTenths: (value: number | null) => string;
 
@@ -53,6 +56,7 @@ export const createFormatter = (options: FormatOptions): Formatter => {
     ...options,
     units,
     formatNumber,
+    formatDivisor: createNumberFormat(0, 2),
     formatTenths,
     formatAmount,
     formatMoney: appendUnit(formatAmount, currency),

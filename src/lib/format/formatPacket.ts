@@ -25,7 +25,7 @@ export const formatPacket = (
   formatter: Formatter,
   generatedAt: DateTime,
 ): string => {
-  const { formatDimensions, formatFit, formatMoney, formatNumber, formatWeight } = formatter;
+  const { formatDimensions, formatFit, formatMoney, formatDivisor, formatWeight } = formatter;
   const { blockers, voidState } = evaluation;
   const doneLabels = checklist.filter((item) => item.done).map((item) => item.label);
   const doneLabelList = doneLabels.length > 0 ? ` (${doneLabels.join(', ')})` : '';
@@ -47,7 +47,7 @@ export const formatPacket = (
     formatLine('Actual weight', formatWeight(evaluation.actualWeight)),
     formatLine(
       'Dim weight',
-      `${formatWeight(evaluation.dimWeight)} (divisor ${formatNumber(settings.dimDivisor)})`,
+      `${formatWeight(evaluation.dimWeight)} (divisor ${formatDivisor(settings.dimDivisor)})`,
     ),
     ...(plan.dimNote.trim() === '' ? [] : [formatLine('Dim note', plan.dimNote)]),
     formatLine('Billable weight', formatter.formatBillableWeight(evaluation.billableWeight)),

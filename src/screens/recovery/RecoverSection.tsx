@@ -48,7 +48,7 @@ export const RecoverSection = ({ collections }: RecoverSectionProps): ReactEleme
         actions={(storedUnitSystem ? [storedUnitSystem] : UNIT_SYSTEMS).map((unitSystem) => ({
           label: storedUnitSystem
             ? 'Continue'
-            : `Continue in ${UNIT_LABELS[unitSystem].length} and ${UNIT_LABELS[unitSystem].weight}`,
+            : `Continue in ${UNIT_LABELS[unitSystem].system.toLowerCase()} units`,
           tone: 'destructive',
           onPress: () => handleRecover(unitSystem),
         }))}

@@ -35,8 +35,8 @@ const describeUnitChange = (
   formatter: Formatter,
 ): string => {
   const { length, weight, divisor } = UNIT_LABELS[unitSystem];
-  const oldDivisor = `${formatter.formatNumber(settings.dimDivisor)} ${formatter.units.divisor}`;
-  const newDivisor = `${formatter.formatNumber(convertDivisor(settings, unitSystem))} ${divisor}`;
+  const oldDivisor = `${formatter.formatDivisor(settings.dimDivisor)} ${formatter.units.divisor}`;
+  const newDivisor = `${formatter.formatDivisor(convertDivisor(settings, unitSystem))} ${divisor}`;
   const divisorChange = hasCustomDivisor(settings)
     ? `Your divisor of ${oldDivisor} becomes its equivalent, ${newDivisor}.`
     : `The divisor changes from ${oldDivisor} to the default, ${newDivisor}.`;

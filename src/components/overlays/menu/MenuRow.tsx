@@ -41,6 +41,7 @@ export const MenuRow = ({
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={disabledReason ? `${label}, ${disabledReason}` : label}
       aria-checked={isSelected}
       disabled={disabledReason !== undefined}
       className="min-h-touch flex-row items-center gap-3 px-4 py-1.5"

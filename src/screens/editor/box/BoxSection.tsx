@@ -64,6 +64,7 @@ export const BoxSection = ({ plan, box }: BoxSectionProps): ReactElement => {
         label="Dimensional-weight note"
         placeholder="A carrier's divisor or size rule"
         maxLength={TEXT_FIELDS.dimNote.maxLength}
+        isNote
         {...dimNote}
       />
     </FormSection>

@@ -1,3 +1,4 @@
+import { BLANK_VALUE } from '@/lib/format/labels';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -64,7 +65,12 @@ export const ItemFields = ({ form, planId, isNew }: ItemFieldsProps): ReactEleme
         )}
       </View>
       <SizeRow bindings={{ l, w, h }} />
-      <WeightRow label="Unit weight" field={fields.unitWeight} binding={unitWeight} />
+      <WeightRow
+        label="Unit weight"
+        field={fields.unitWeight}
+        binding={unitWeight}
+        placeholder={BLANK_VALUE}
+      />
       <FieldRow label="Count" error={count.error}>
         <CountStepper label="Count" field={fields.count} binding={count} />
       </FieldRow>

@@ -27,7 +27,7 @@ export const ItemShortcuts = ({ planId }: ItemShortcutsProps): ReactElement | nu
   if (suggestions.length === 0) return null;
 
   return (
-    <View className="-mx-4 -mb-2.5">
+    <View className="-mx-4 -my-2">
       <SuggestionChips suggestions={suggestions} verb="Add" onSelect={handleSelect} />
     </View>
   );

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ActionRow } from '@/components/form/ActionRow';
 import { FormSection } from '@/components/form/FormSection';
@@ -21,22 +20,19 @@ export const ItemsSection = memo(function ItemsSection({
   const showOverlay = useShowOverlay();
 
   return (
-    <View>
-      <FormSection title="Items">
-        {items.map((item, index) => (
-          <ItemRow key={item.id} item={item} index={index} isReadOnly={isReadOnly} />
-        ))}
-        {isReadOnly ? (
-          items.length === 0 && <ListRow label="None" labelColor="textSecondary" />
-        ) : (
-          <ActionRow
-            label="Add item"
-            icon="add"
-            onPress={() => showOverlay(<ItemSheet planId={planId} />)}
-          />
-        )}
-      </FormSection>
-      {!isReadOnly && <ItemShortcuts planId={planId} />}
-    </View>
+    <FormSection title="Items" accessory={!isReadOnly && <ItemShortcuts planId={planId} />}>
+      {items.map((item, index) => (
+        <ItemRow key={item.id} item={item} index={index} isReadOnly={isReadOnly} />
+      ))}
+      {isReadOnly ? (
+        items.length === 0 && <ListRow label="None" labelColor="textSecondary" />
+      ) : (
+        <ActionRow
+          label="Add item"
+          icon="add"
+          onPress={() => showOverlay(<ItemSheet planId={planId} />)}
+        />
+      )}
+    </FormSection>
   );
 });

@@ -1,0 +1,70 @@
+import { expect, test as base } from '@playwright/test';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1194, height: 834 };
+
+const createPacker = (page) => {
+  const packer = {
+    tapCount: 0,
+    open: async (query = '') => {
+      await page.goto(`/${query}`);
+      await page.getByRole('heading').first().waitFor();
+    },
+    tap: async (name, role = 'button') => {
+      packer.tapCount += 1;
+      await page.getByRole(role, { name, exact: true }).first().click();
+    },
+    fill: async (textByLabel) => {
+      for (const [label, text] of Object.entries(textByLabel)) {
+        await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+      }
+    },
+
+    /** Types into the input that has the focus, after checking that it is `label`. */
+    typeInto: async (label, text) => {
+      await expect(page.getByRole('textbox', { name: label, exact: true })).toBeFocused();
+      await page.keyboard.type(text);
+    },
+    tapNextAction: (label) => packer.tap(`Next action: ${label}`),
+    tickChecklist: async () => {
+      await packer.tapNextAction('Tick remaining 3 checklist items');
+      for (const label of ['Items counted', 'Items wrapped and cushioned', 'Address checked']) {
+        await packer.tap(label, 'checkbox');
+      }
+      await packer.tap('Close');
+    },
+    handOff: async () => {
+      await packer.tapNextAction('Move to Ready');
+      await packer.tapNextAction('Seal and mark Packed');
+      await packer.tapNextAction('Copy packet and hand off');
+      await expect(page.getByRole('button', { name: 'Lane: Handed off' })).toBeAttached();
+    },
+  };
+
+  return packer;
+};
+
+export const test = base.extend({
+  /** Acts as a packer does. Fails the test on a request to another origin, or on a console problem. */
+  packer: async ({ page, baseURL }, provide) => {
+    const problems = [];
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        problems.push(`Request to ${route.request().url()}`);
+
+        return route.abort();
+      },
+    );
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('console', (message) => {
+      if (['warning', 'error'].includes(message.type())) problems.push(message.text());
+    });
+
+    await provide(createPacker(page));
+
+    expect(problems.filter((text) => !text.includes('The scenario makes this call fail'))).toEqual(
+      [],
+    );
+  },
+});
