@@ -17,7 +17,7 @@ const LAYERS = [
   'domain',
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/screens/**'];
 
 const ABSENT_IN_HERMES = [
   { property: 'toSorted' },

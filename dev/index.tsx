@@ -2,6 +2,7 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 
@@ -12,5 +13,7 @@ const services = createScenarioServices(new URLSearchParams(location.search));
 
 const Preview = (): ReactElement => <App services={services} />;
 
+// Hides inactive screens, as on a device.
+enableScreens();
 preventClippedScroll();
 registerRootComponent(Preview);

@@ -9,3 +9,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A touch on a drag handle drags the row; the browser would scroll the list instead. */
+[aria-label^='Reorder'] {
+  touch-action: none;
+}

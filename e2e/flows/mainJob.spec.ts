@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { PHONE, TABLET, test } from '../support/fixtures';
+import { PHONE, SETTLE_TIME_MS, TABLET, test } from '../support/fixtures';
 
 for (const [name, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
   test(`plans a parcel from box preset to copied packet on a ${name}`, async ({ page, packer }) => {
@@ -59,6 +59,7 @@ test('shows the lane that is chosen in the strip', async ({ page, packer }) => {
 test('returns to the same lane after a plan is closed', async ({ page, packer }) => {
   await packer.open();
   await packer.tap(/^Packed/, 'tab');
+  await page.waitForTimeout(SETTLE_TIME_MS);
   await packer.tap(/^Wholesale/);
 
   await packer.tap('Close plan');

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { SETTLE_TIME_MS } from '../support/fixtures';
+
 const BACKUP_PATH = path.join(__dirname, '../../test/fixtures/backup-v1.json');
 
 const tap =
@@ -127,9 +129,6 @@ const STEPS_BY_SCENARIO = {
   unavailable: { recovery: [] },
   crash: { screen: [openSettings] },
 };
-
-// Longer than any animation, and than the save delay.
-const SETTLE_TIME_MS = 600;
 
 export const STATES = Object.entries(STEPS_BY_SCENARIO).flatMap(([scenario, stepsByName]) =>
   Object.entries(stepsByName).map(([name, steps]) => ({

@@ -3,6 +3,9 @@ import { expect, test as base } from '@playwright/test';
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1194, height: 834 };
 
+// Longer than any animation, and than the save delay.
+export const SETTLE_TIME_MS = 600;
+
 const createPacker = (page) => {
   const packer = {
     tapCount: 0,
@@ -23,9 +26,12 @@ const createPacker = (page) => {
     /** Types into the input that has the focus, after checking that it is `label`. */
     typeInto: async (label, text) => {
       await expect(page.getByRole('textbox', { name: label, exact: true })).toBeFocused();
+
+      // The browser selects an input's text in a timer after the focus.
+      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
       await page.keyboard.type(text);
     },
-    tapNextAction: (label) => packer.tap(`Next action: ${label}`),
+    tapNextAction: (label) => packer.tap(new RegExp(`^Next action: ${label},`)),
     tickChecklist: async () => {
       await packer.tapNextAction('Tick remaining 3 checklist items');
       for (const label of ['Items counted', 'Items wrapped and cushioned', 'Address checked']) {

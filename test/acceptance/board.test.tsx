@@ -23,7 +23,7 @@ it('reads a card as one sentence with all its facts', async () => {
   await launchApp(buildShop());
 
   expectLabel(
-    'Mug set, Leeds, Small, fit 66.7 % (Good), 3.2 kg billable, No blockers, next: Move to Ready',
+    'Mug set, Leeds, 66.7 % (full, Good), Small, 3.2 kg (billable), 0 (blockers), (next) Move to Ready',
   );
 });
 

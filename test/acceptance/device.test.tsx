@@ -16,6 +16,8 @@ import {
 import { buildAppData, buildPlan } from '@test/builders';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from 'react-native';
 
+import * as cardFacts from '@/screens/board/card/getCardFacts';
+
 const describeOnAndroid = (name, defineTests) => {
   if (Platform.OS === 'android') describe(name, defineTests);
 };
@@ -114,6 +116,17 @@ describe('a large window', () => {
     typeText('Title', 'Tea set');
 
     expectLabel('Menu for Tea set');
+  });
+
+  it('renders only the card of the edited plan again', async () => {
+    setWindowSize(TABLET);
+    const plans = [buildPlan(), buildPlan({ id: 'other', title: 'Other' })];
+    await launchOnPlan(buildAppData({ plans }));
+    const renderSpy = jest.spyOn(cardFacts, 'getCardFacts');
+
+    typeText('Order reference', '1');
+
+    expect(renderSpy.mock.calls.map(([view]) => view.plan.id)).toEqual(['plan']);
   });
 
   it('flushes the pending save when another plan opens', async () => {

@@ -161,7 +161,7 @@ describe('a handed-off plan', () => {
   it('only offers to move back when it has a blocker', async () => {
     await launchWithPlan({ lane: 'handedOff', boxPresetId: null });
 
-    await press('Next action: Move back to Planning');
+    await press(/^Next action: Move back to Planning,/);
 
     expectLabel('Lane: Planning');
   });

@@ -149,7 +149,7 @@ describe('suggestions', () => {
     await press('Use Teapot');
     await press('Save');
 
-    expectLabel('Teapot, fragile, 22 × 10 × 10 cm · 0.5 kg');
+    expectLabel('Teapot, 22 × 10 × 10 cm · 0.5 kg, fragile');
   });
 
   it('hides a name that does not match', async () => {

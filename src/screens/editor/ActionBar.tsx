@@ -36,6 +36,7 @@ export const ActionBar = ({ view, onAction }: ActionBarProps): ReactElement => {
   const mustMoveBack = isHandedOff(view.plan) && isBlocked(view);
   const label = mustMoveBack ? MOVE_BACK_LABEL : describeNextAction(nextAction);
   const icon = mustMoveBack ? 'undo' : (ACTION_ICONS[nextAction.kind] ?? 'next');
+  const fit = fitPct === null ? '' : `${formatter.formatFit(fitPct)} · `;
   const weight = formatter.formatBillableWeight(billableWeight);
   const blockerCount = describeBlockerCount(blockers.length);
 
@@ -43,29 +44,22 @@ export const ActionBar = ({ view, onAction }: ActionBarProps): ReactElement => {
     <FloatingBar>
       <GlassSurface radius={FLOATING_BAR_HEIGHT / 2}>
         <Touchable
-          aria-label={`Next action: ${label}`}
-          accessibilityHint={`Fit ${formatter.formatFit(fitPct)}, ${weight} billable, ${blockerCount}`}
+          aria-label={`Next action: ${label}, ${fit}${weight} · ${blockerCount}`}
           className="min-h-16 flex-row items-center gap-2 py-2 pl-5 pr-2.5"
           onPress={() => onAction(nextAction.kind)}
         >
-          <View className="flex-1">
+          <View className="flex-1 flex-col-reverse">
+            <AppText variant="cardTitle" numberOfLines={2}>
+              {label}
+            </AppText>
             <AppText variant="chip" color="textSecondary" numberOfLines={1}>
-              {fitPct !== null && (
-                <>
-                  <AppText variant="chip" color={getFitColor(voidState)}>
-                    {formatter.formatFit(fitPct)}
-                  </AppText>
-                  {' · '}
-                </>
-              )}
-              {weight}
-              {' · '}
+              <AppText variant="chip" color={getFitColor(voidState)}>
+                {fit}
+              </AppText>
+              {`${weight} · `}
               <AppText variant="chip" color={isBlocked(view) ? 'red' : 'green'}>
                 {blockerCount}
               </AppText>
-            </AppText>
-            <AppText variant="cardTitle" numberOfLines={2}>
-              {label}
             </AppText>
           </View>
           <RoundIcon icon={icon} color={isBlocked(view) ? 'accent' : 'green'} />

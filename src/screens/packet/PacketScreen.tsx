@@ -39,7 +39,12 @@ export const PacketScreen = ({ planId, onClose }: PacketScreenProps): ReactEleme
         />
       </View>
       <FormScrollView>
-        <View className="gap-1.5 rounded-xl bg-surface p-4">
+        <View
+          role="article"
+          aria-label="Packet text"
+          tabIndex={0}
+          className="gap-1.5 rounded-xl bg-surface p-4"
+        >
           {lines.map((line, index) => (
             <PacketLine key={index} line={line} />
           ))}

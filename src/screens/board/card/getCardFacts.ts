@@ -2,7 +2,7 @@ import { hasInfeasibilityProof } from '@/domain/arrangement/hasInfeasibilityProo
 import type { PlanView } from '@/domain/board/types';
 import type { Formatter } from '@/lib/format/createFormatter';
 import { FIT_STATUS_LABELS, VOID_STATE_LABELS } from '@/lib/format/labels';
-import { describeBlockerCount, describeNextAction, getBoxName } from '@/lib/format/planText';
+import { describeNextAction, getBoxName } from '@/lib/format/planText';
 import { splitLines } from '@/lib/format/splitLines';
 
 type CardFacts = Record<'destination' | 'boxName' | 'fit' | 'weight' | 'nextAction', string> & {
@@ -24,15 +24,17 @@ export const getCardFacts = (
   const isInfeasible = plan.lane !== 'handedOff' && box && hasInfeasibilityProof(box, items);
   const warning = isInfeasible ? FIT_STATUS_LABELS.infeasible : null;
 
+  // For voice control, the visible words keep their order, and added words are in parentheses.
+  const blockerCount = evaluation.blockers.length;
   const summary = [
     plan.title,
     destination,
+    evaluation.voidState && `${fit} (full, ${VOID_STATE_LABELS[evaluation.voidState]})`,
     boxName,
-    evaluation.voidState && `fit ${fit} (${VOID_STATE_LABELS[evaluation.voidState]})`,
+    `${weight} (billable)`,
     warning,
-    `${weight} billable`,
-    describeBlockerCount(evaluation.blockers.length),
-    `next: ${nextAction}`,
+    `${blockerCount} (${blockerCount === 1 ? 'blocker' : 'blockers'})`,
+    `(next) ${nextAction}`,
   ]
     .filter((part) => part !== null)
     .join(', ');

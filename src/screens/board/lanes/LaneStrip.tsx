@@ -23,14 +23,14 @@ export const LaneStrip = ({ board, activeLane, onSelect }: LaneStripProps): Reac
           role="tab"
           aria-label={describeLane(lane, board[lane].length)}
           aria-selected={isActive}
-          className={`min-h-row grow items-center justify-center rounded-xl px-1.5 py-1 ${isActive ? 'bg-surface' : ''}`}
+          className={`min-h-row grow flex-col-reverse items-center justify-center rounded-xl px-1.5 py-1 ${isActive ? 'bg-surface' : ''}`}
           onPress={() => onSelect(lane)}
         >
-          <AppText variant="title" color={LANE_STYLES[lane].color}>
-            {board[lane].length}
-          </AppText>
           <AppText variant="chip" color={isActive ? 'textPrimary' : 'textSecondary'}>
             {LANE_LABELS[lane]}
+          </AppText>
+          <AppText variant="title" color={LANE_STYLES[lane].color}>
+            {board[lane].length}
           </AppText>
         </Touchable>
       );

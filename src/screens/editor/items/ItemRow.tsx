@@ -40,7 +40,7 @@ export const ItemRow = memo(function ItemRow({
     <View>
       <View className="flex-row items-center pr-2">
         <Touchable
-          aria-label={`${item.name}, ${item.fragile ? 'fragile, ' : ''}${details}`}
+          aria-label={`${item.name}, ${details}${item.fragile ? ', fragile' : ''}`}
           disabled={isReadOnly}
           className="min-h-row flex-1 flex-row items-center gap-2.5 py-2 pl-4"
           onPress={() => showOverlay(<ItemSheet planId={item.planId} item={item} />)}
