@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import type { VisibleFace } from '@/lib/isometric/getVisibleFaces';
-import { formatRegionPath } from '@/lib/isometric/svgPaths';
 
-import { getFaceColor } from './getFaceColor';
+import { getFacePaths } from './getFacePaths';
 
 const LINE_COLOR = '#45424D';
 const LINE_WIDTH = 0.9;
@@ -18,25 +17,19 @@ const VARIANT_STYLES = {
 
 type BlockFacesProps = { faces: readonly VisibleFace[]; variant: keyof typeof VARIANT_STYLES };
 
-/** Draws one path per color, so the node count does not grow with the number of blocks. */
 export const BlockFaces = ({ faces, variant }: BlockFacesProps): ReactElement | null => {
   if (faces.length === 0) return null;
 
   const { fillOpacity, lineProps } = VARIANT_STYLES[variant];
-  const pathsByColor = new Map<string, string>();
-
-  for (const { itemIndex, name, areas } of faces) {
-    const color = getFaceColor(itemIndex, name, variant === 'muted');
-    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + formatRegionPath(areas));
-  }
+  const { fills, linePath } = getFacePaths(faces, variant === 'muted');
 
   return (
     <>
-      {[...pathsByColor].map(([color, path]) => (
+      {fills.map(({ color, path }) => (
         <Path key={color} d={path} fill={color} fillOpacity={fillOpacity} />
       ))}
       <Path
-        d={formatRegionPath(faces.flatMap((face) => face.lines))}
+        d={linePath}
         fill="none"
         stroke={LINE_COLOR}
         strokeWidth={LINE_WIDTH}

@@ -4,7 +4,7 @@ import type { Arrangement, ArrangementItem } from './types';
 
 export const MAX_CACHE_SIZE = 200;
 
-// An arrangement usually has a few blocks, but that of the largest plan can have over 10,000.
+// An arrangement usually has a few blocks, but that of the largest plan has hundreds.
 export const MAX_CACHED_BLOCK_COUNT = 50_000;
 
 // A Map iterates in insertion order, so its first key is the least recently stored.

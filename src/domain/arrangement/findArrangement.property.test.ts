@@ -61,7 +61,12 @@ const cutPlanArbitrary = fc
     return { box, items: cuts.reduce(applyCut, [{ ...box, count: 1 }]) };
   });
 
-const anyPlanArbitrary = fc.oneof(randomPlanArbitrary, cutPlanArbitrary);
+const bulkPlanArbitrary = randomPlanArbitrary.map(({ box, items }): Plan => ({
+  box: buildBox(2 * box.l, 2 * box.w, box.h),
+  items: items.map((item) => ({ ...item, count: 5 * item.count })),
+}));
+
+const anyPlanArbitrary = fc.oneof(randomPlanArbitrary, cutPlanArbitrary, bulkPlanArbitrary);
 
 it('returns a valid arrangement, whether complete or partial', () => {
   fc.assert(

@@ -120,6 +120,36 @@ describe('an infeasible plan', () => {
   });
 });
 
+describe('a bulk plan', () => {
+  it.each([
+    { count: 999, maxBlockCount: 300 },
+    { count: 997, maxBlockCount: 450 },
+  ])(
+    'arranges 200 items of $count units in at most $maxBlockCount blocks',
+    ({ count, maxBlockCount }) => {
+      const items = buildLargestItemList().map((item) => ({ ...item, count }));
+
+      const { status, blocks } = findArrangement(buildBox(300, 260, 220), items);
+
+      expect(status).toBe('feasible');
+      expect(blocks.length).toBeLessThanOrEqual(maxBlockCount);
+    },
+  );
+
+  it('supports every unit', () => {
+    const box = buildBox(40, 30, 30);
+    const items = buildLargestItemList()
+      .slice(0, 20)
+      .map((item) => ({ ...item, count: 47 }));
+
+    expect(listViolations(box, items, findArrangement(box, items))).toEqual([]);
+  });
+
+  it('uses a pinwheel when grids alone do not fit', () => {
+    expect(findArrangement(buildBox(7, 7, 30), [buildItem(4, 3, 1, 120)]).status).toBe('feasible');
+  });
+});
+
 describe('maxIterations', () => {
   it('ends a search without a proof as unknown, with the blocks placed so far', () => {
     const items = [buildItem(5, 5, 5), buildItem(4, 4, 4), buildItem(3, 3, 3)];

@@ -1,41 +1,25 @@
 import type { Dimensions } from '@/domain/records/types';
 
-import { compactBlocks } from './compaction/compactBlocks';
+import { compactBlocks, MAX_BLOCK_COUNT } from './compaction/compactBlocks';
 import { createArrangement } from './problem/createArrangement';
 import { createProblem } from './problem/createProblem';
 import type { Problem, ScaledBlock } from './problem/types';
 import { hasCapacityProof } from './proofs/hasCapacityProof';
 import { reduceExtent } from './search/reduceExtent';
-import { searchBlocks } from './search/searchBlocks';
-import { ALL_STRATEGIES, TIGHT_STRATEGIES } from './search/strategies';
+import { runFirstStage, runSecondStage } from './search/stages';
+import type { SearchResult } from './search/types';
 import type { Arrangement, ArrangementItem, SearchOptions, Steps } from './types';
 
 const DEFAULT_OPTIONS: SearchOptions = { maxIterations: 1500 };
 
-// The iterations for an infeasible plan, divided by its number of items: further passes improve a
-// plan of one or two items the most.
-const PROVEN_ITERATION_BUDGET = 48;
-
-function* searchForAllUnits(
+function* finishResult(
   problem: Problem,
+  result: SearchResult,
   maxIterations: number,
-): Steps<readonly ScaledBlock[]> {
-  const { blocks, isComplete, iterationCount } = yield* searchBlocks(problem, ALL_STRATEGIES, {
-    maxIterations,
-    softMaxIterations: maxIterations,
-    targetSkippedVolume: 0,
-  });
-  return isComplete ? yield* reduceExtent(problem, blocks, maxIterations - iterationCount) : blocks;
-}
-
-/** With a proof, the best possible result leaves out one unit of the smallest item. */
-function* searchForFullestPartial(problem: Problem, maxIterations: number): Steps<ScaledBlock[]> {
-  const { blocks } = yield* searchBlocks(problem, TIGHT_STRATEGIES, {
-    maxIterations,
-    softMaxIterations: PROVEN_ITERATION_BUDGET / problem.items.length,
-    targetSkippedVolume: problem.items.at(-1)?.unitVolume ?? 0,
-  });
-  return blocks;
+): Steps<ScaledBlock[]> {
+  const { blocks, anchor } =
+    result.skippedVolume === 0 ? yield* reduceExtent(problem, result, maxIterations) : result;
+  return yield* compactBlocks(blocks, anchor);
 }
 
 export function* findArrangementInSteps(
@@ -44,11 +28,18 @@ export function* findArrangementInSteps(
   { maxIterations } = DEFAULT_OPTIONS,
 ): Steps<Arrangement> {
   const problem = createProblem(box, items);
-  yield;
+  const first = yield* runFirstStage(problem, maxIterations);
+  if (first.skippedVolume === 0) {
+    const blocks = yield* finishResult(problem, first, maxIterations);
+    return createArrangement(items, blocks, problem.scale, problem.hasOversizedItem);
+  }
+
   const isOverCapacity = hasCapacityProof(problem);
-  yield;
-  const search = isOverCapacity ? searchForFullestPartial : searchForAllUnits;
-  const blocks = yield* compactBlocks(yield* search(problem, maxIterations));
+  const second = yield* runSecondStage(problem, first, isOverCapacity, maxIterations);
+  let blocks = yield* finishResult(problem, second, maxIterations);
+
+  // Overhanging blocks split up to the limit. Those of the first stage of a bulk plan never split.
+  if (blocks.length === MAX_BLOCK_COUNT) blocks = yield* compactBlocks(first.blocks, first.anchor);
   const hasProof = problem.hasOversizedItem || isOverCapacity;
-  return yield* createArrangement(items, blocks, problem.scale, hasProof);
+  return createArrangement(items, blocks, problem.scale, hasProof);
 }

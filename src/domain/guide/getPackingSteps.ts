@@ -17,27 +17,36 @@ export type PackingStep = {
   supportItemIndex: number | null;
 };
 
-const getOverlapLength = (block: Block, other: Block, axis: 0 | 1): number => {
-  const start = Math.max(block.position[axis], other.position[axis]);
-  const end = Math.min(getBlockEnd(block)[axis], getBlockEnd(other)[axis]);
+type PlacedBlock = { itemIndex: number; start: Vector; end: Vector };
 
-  return Math.max(0, end - start);
+const getOverlapLength = (block: PlacedBlock, other: PlacedBlock, axis: 0 | 1): number =>
+  Math.min(block.end[axis], other.end[axis]) - Math.max(block.start[axis], other.start[axis]);
+
+const listSupports = (block: PlacedBlock, earlierBlocks: readonly PlacedBlock[]): PlacedBlock[] => {
+  const bottom = block.start[2];
+  const minHeight = bottom * (1 - RELATIVE_HEIGHT_TOLERANCE);
+  const maxHeight = bottom * (1 + RELATIVE_HEIGHT_TOLERANCE);
+
+  return earlierBlocks.filter(
+    (lower) =>
+      lower.end[2] >= minHeight &&
+      lower.end[2] <= maxHeight &&
+      getOverlapLength(block, lower, 0) > 0 &&
+      getOverlapLength(block, lower, 1) > 0,
+  );
 };
 
-const getContactArea = (upper: Block, lower: Block): number => {
-  const gap = Math.abs(upper.position[2] - getBlockEnd(lower)[2]);
-  if (gap > upper.position[2] * RELATIVE_HEIGHT_TOLERANCE) return 0;
-
-  return getOverlapLength(upper, lower, 0) * getOverlapLength(upper, lower, 1);
-};
-
-const findSupportItemIndex = (block: Block, earlierBlocks: readonly Block[]): number | null => {
+const findSupportItemIndex = (
+  block: PlacedBlock,
+  earlierBlocks: readonly PlacedBlock[],
+): number | null => {
   const areasByItemIndex = new Map<number, number>();
   let supportItemIndex: number | null = null;
   let largestArea = 0;
 
-  for (const lower of earlierBlocks) {
-    const area = (areasByItemIndex.get(lower.itemIndex) ?? 0) + getContactArea(block, lower);
+  for (const lower of listSupports(block, earlierBlocks)) {
+    const contactArea = getOverlapLength(block, lower, 0) * getOverlapLength(block, lower, 1);
+    const area = (areasByItemIndex.get(lower.itemIndex) ?? 0) + contactArea;
     areasByItemIndex.set(lower.itemIndex, area);
 
     if (isGreater(area, largestArea)) {
@@ -50,15 +59,21 @@ const findSupportItemIndex = (block: Block, earlierBlocks: readonly Block[]): nu
 };
 
 /** Returns one step for each of `blocks`, which are in packing order. */
-export const getPackingSteps = (blocks: readonly Block[]): PackingStep[] =>
-  blocks.map((block, blockIndex) => {
-    const { itemIndex, unitCounts, unitSize } = block;
+export const getPackingSteps = (blocks: readonly Block[]): PackingStep[] => {
+  const placedBlocks: PlacedBlock[] = [];
+
+  return blocks.map((block) => {
+    const { itemIndex, position, unitCounts, unitSize } = block;
+    const placedBlock = { itemIndex, start: position, end: getBlockEnd(block) };
+    const supportItemIndex = findSupportItemIndex(placedBlock, placedBlocks);
+    placedBlocks.push(placedBlock);
 
     return {
       itemIndex,
       unitCount: unitCounts[0] * unitCounts[1] * unitCounts[2],
       unitCounts,
       upSide: unitSize[2],
-      supportItemIndex: findSupportItemIndex(block, blocks.slice(0, blockIndex)),
+      supportItemIndex,
     };
   });
+};

@@ -2,7 +2,8 @@ import type { Dimensions } from '@/domain/records/types';
 
 import { createVector, type Cuboid, FACE_AXES, type FaceName, getNearFace } from './cuboids';
 import { getDrawnSides } from './getDrawnSides';
-import { formatCuboidPath, formatViewBox, getProjectedBounds } from './svgPaths';
+import { projectCuboid } from './regions';
+import { formatCuboidPath, formatLinePath, formatViewBox, getProjectedBounds } from './svgPaths';
 
 const TAPE_WIDTH_RATIO = 0.2;
 const TAPE_END_RATIO = 0.35;
@@ -41,7 +42,7 @@ export const getClosedBoxPaths = (
     right,
     edges: top + left + right,
     tape: formatCuboidPath(getNearFace(tape, FACE_AXES.top), getNearFace(tape, FACE_AXES.right)),
-    seam: formatCuboidPath({ min: [0, w / 2, h], max: [l, w / 2, h] }),
+    seam: formatLinePath([projectCuboid({ min: [0, w / 2, h], max: [l, w / 2, h] })]),
     viewBox: formatViewBox(getProjectedBounds(size), viewSize, viewSize),
   };
 };

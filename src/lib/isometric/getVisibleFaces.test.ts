@@ -4,8 +4,10 @@ import fc from 'fast-check';
 import type { Block, Vector } from '@/domain/arrangement/types';
 import { getBlockEnd } from '@/domain/guide/getBlockEnd';
 
-import { AXES, FACE_NAMES } from './cuboids';
+import { FACE_NAMES } from './cuboids';
 import { getVisibleFaces, type VisibleFace } from './getVisibleFaces';
+
+const AXES = [0, 1, 2] as const;
 
 // Lines of sight through the plane z = 0. The offsets keep them off the edges of integer blocks.
 const RAY_ORIGINS = Array.from({ length: 32 * 32 }, (_, index): Vector => [
@@ -31,12 +33,13 @@ const castRay = (blocks: Block[], origin: Vector): string[] =>
     .map((hit) => hit.label);
 
 const findDrawnFaces = (faces: VisibleFace[], [x, y, z]: Vector): string[] => {
-  const point = [x - y, y - z, z - x];
+  const [a, b, c] = [x - y, y - z, z - x];
 
   return faces.flatMap((face) =>
     face.areas
-      .filter(({ min, max }) =>
-        AXES.every((axis) => min[axis] < point[axis] && point[axis] < max[axis]),
+      .filter(
+        ({ minA, maxA, minB, maxB, minC, maxC }) =>
+          minA < a && a < maxA && minB < b && b < maxB && minC < c && c < maxC,
       )
       .map(() => `${face.blockIndex} ${face.name}`),
   );
@@ -83,6 +86,17 @@ it('agrees with ray casting for any disjoint blocks', () => {
   });
 });
 
+it('agrees with ray casting for hundreds of blocks', () => {
+  const blocks = Array.from({ length: 6 ** 3 }, (_, index) =>
+    buildBlock({
+      position: [index % 6, Math.floor(index / 6) % 6, Math.floor(index / 36)],
+      unitSize: [1, index % 4 === 0 ? 0.5 : 1, index % 7 === 0 ? 0.5 : 1],
+    }),
+  );
+
+  expectToMatchRayCasting(blocks);
+});
+
 it('agrees with ray casting for three blocks that hide each other in a cycle', () => {
   expectToMatchRayCasting([
     buildBlock({ position: [0, 0, 1], unitSize: [3, 1, 1] }),
@@ -111,13 +125,23 @@ it('omits the grid lines that another block hides', () => {
   const topLines = faces.find((face) => face.blockIndex === 0 && face.name === 'top')?.lines ?? [];
 
   // A line across the top at x has the constant coordinate z - x, where z is 10.
-  const lineXs = topLines.filter(({ min, max }) => min[2] === max[2]).map(({ min }) => 10 - min[2]);
+  const lineXs = topLines.filter(({ minC, maxC }) => minC === maxC).map(({ minC }) => 10 - minC);
 
-  expect(lineXs).toEqual([20, 30]);
+  expect(new Set(lineXs)).toEqual(new Set([20, 30]));
 });
 
 it('draws a line at every unit boundary', () => {
   expect(countTopLines(buildBlock({ unitCounts: [3, 2, 1] }))).toBe(4 + 3);
+});
+
+it('draws only outlines when there are more than 100 blocks', () => {
+  const blocks = Array.from({ length: 101 }, (_, index) =>
+    buildBlock({ position: [0, 10 * index, 0], unitCounts: [3, 1, 1] }),
+  );
+
+  const topFaces = getVisibleFaces(blocks).filter((face) => face.name === 'top');
+
+  expect(topFaces.find((face) => face.blockIndex === 100)?.lines).toHaveLength(4);
 });
 
 it('thins out the lines between 999 thin units', () => {

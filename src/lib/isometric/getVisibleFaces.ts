@@ -1,9 +1,14 @@
-import type { Block } from '@/domain/arrangement/types';
+import type { Block, Vector } from '@/domain/arrangement/types';
 import { getBlockEnd } from '@/domain/guide/getBlockEnd';
 
-import { FACE_AXES, FACE_NAMES, type FaceName, getNearFace, isNearer } from './cuboids';
+import { FACE_AXES, FACE_NAMES, type FaceName, getNearFace } from './cuboids';
 import { getGridLines } from './getGridLines';
-import { isOverlapping, projectCuboid, type Region, subtractRegions } from './regions';
+import { clipRegion, projectCuboid, type Region } from './regions';
+import { removeHiddenParts } from './removeHiddenParts';
+
+// With more blocks than this, only their outlines are drawn: unit lines would make them illegible.
+const MAX_GRID_BLOCK_COUNT = 100;
+const ONE_UNIT: Vector = [1, 1, 1];
 
 export type VisibleFace = {
   blockIndex: number;
@@ -20,28 +25,25 @@ export type VisibleFace = {
  * The returned areas are disjoint: they can be drawn in any order, and as one path per color.
  */
 export const getVisibleFaces = (blocks: readonly Block[]): VisibleFace[] => {
-  const solids = blocks.map((block) => {
+  const solids = blocks.map((block, blockIndex) => {
     const cuboid = { min: block.position, max: getBlockEnd(block) };
+    const silhouette = projectCuboid(cuboid);
 
-    return { block, cuboid, silhouette: projectCuboid(cuboid) };
+    return { block, blockIndex, cuboid, silhouette, visibleParts: [silhouette] };
   });
 
-  return solids.flatMap(({ block, cuboid, silhouette }, blockIndex) => {
-    const occluders = solids
-      .filter((other) => isOverlapping(other.silhouette, silhouette))
-      .filter((other) => isNearer(other.cuboid, cuboid))
-      .map((other) => other.silhouette);
+  const hasUnitLines = blocks.length <= MAX_GRID_BLOCK_COUNT;
+  const faces: VisibleFace[] = [];
+  for (const { block, blockIndex, cuboid, visibleParts } of removeHiddenParts(solids)) {
+    for (const name of FACE_NAMES) {
+      const face = projectCuboid(getNearFace(cuboid, FACE_AXES[name]));
+      const areas = clipRegion(face, visibleParts);
+      if (areas.length === 0) continue;
 
-    return FACE_NAMES.flatMap((name) => {
-      const face = getNearFace(cuboid, FACE_AXES[name]);
-      const areas = subtractRegions(projectCuboid(face), occluders);
-      if (areas.length === 0) return [];
+      const lines = getGridLines(name, face, hasUnitLines ? block.unitCounts : ONE_UNIT, areas);
+      faces.push({ blockIndex, itemIndex: block.itemIndex, name, areas, lines });
+    }
+  }
 
-      const lines = getGridLines(block, face, FACE_AXES[name]).flatMap((line) =>
-        subtractRegions(projectCuboid(line), occluders),
-      );
-
-      return { blockIndex, itemIndex: block.itemIndex, name, areas, lines };
-    });
-  });
+  return faces;
 };

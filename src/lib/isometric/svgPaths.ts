@@ -1,7 +1,7 @@
 import type { Vector } from '@/domain/arrangement/types';
 
-import type { Cuboid } from './cuboids';
-import { projectCuboid, type Region } from './regions';
+import { type Cuboid, TOLERANCE } from './cuboids';
+import { isEdge, projectCuboid, type Region } from './regions';
 
 const COS_30_DEGREES = Math.sqrt(3) / 2;
 
@@ -13,26 +13,30 @@ const roundCoordinate = (value: number): number => Math.round(value * 100) / 100
 const formatPoint = (a: number, b: number): string =>
   `${roundCoordinate(a * COS_30_DEGREES)} ${roundCoordinate(b + a / 2)}`;
 
-const formatRegion = ({ min, max }: Region): string => {
-  // A region with fewer than six vertices repeats some of these.
-  const vertices = new Set([
-    formatPoint(max[0], min[1]),
-    formatPoint(max[0], -max[0] - min[2]),
-    formatPoint(-max[1] - min[2], max[1]),
-    formatPoint(min[0], max[1]),
-    formatPoint(min[0], -min[0] - max[2]),
-    formatPoint(-min[1] - max[2], min[1]),
-  ]);
+/** Along a line, `a` and `b` change in opposite directions only if `c` is constant. */
+const formatLine = ({ minA, maxA, minB, maxB, minC, maxC }: Region): string =>
+  maxC - minC > TOLERANCE
+    ? `M${formatPoint(minA, minB)}L${formatPoint(maxA, maxB)}`
+    : `M${formatPoint(minA, maxB)}L${formatPoint(maxA, minB)}`;
 
-  // Closing a line segment would trace it twice and fill the gaps of a dashed stroke.
-  return `M${[...vertices].join('L')}${vertices.size > 2 ? 'Z' : ''}`;
+/** Visits the six edges in turn, and omits those that have no length. */
+const formatArea = ({ minA, maxA, minB, maxB, minC, maxC }: Region): string => {
+  let path = `M${formatPoint(maxA, minB)}`;
+  if (isEdge(maxA, minB, minC)) path += `L${formatPoint(maxA, -maxA - minC)}`;
+  if (isEdge(minC, maxA, maxB)) path += `L${formatPoint(-maxB - minC, maxB)}`;
+  if (isEdge(maxB, minA, minC)) path += `L${formatPoint(minA, maxB)}`;
+  if (isEdge(minA, maxB, maxC)) path += `L${formatPoint(minA, -minA - maxC)}`;
+  if (isEdge(maxC, minA, minB)) path += `L${formatPoint(-minB - maxC, minB)}`;
+
+  return `${path}Z`;
 };
 
-export const formatRegionPath = (regions: readonly Region[]): string =>
-  regions.map(formatRegion).join('');
+export const formatLinePath = (lines: readonly Region[]): string => lines.map(formatLine).join('');
+
+export const formatAreaPath = (areas: readonly Region[]): string => areas.map(formatArea).join('');
 
 export const formatCuboidPath = (...cuboids: Cuboid[]): string =>
-  formatRegionPath(cuboids.map(projectCuboid));
+  formatAreaPath(cuboids.map(projectCuboid));
 
 /** Returns the picture's bounding rectangle for a cuboid from the origin to `size`. */
 export const getProjectedBounds = ([l, w, h]: Vector): Bounds => ({

@@ -1,5 +1,4 @@
-import { insertSorted } from '../insertSorted';
-import type { Axis, ScaledBlock } from '../problem/types';
+import type { Anchor, Axis, ScaledBlock } from '../problem/types';
 import type { Steps } from '../types';
 import { dropBlock } from './dropBlock';
 import { moveBlock } from './moveBlock';
@@ -11,7 +10,8 @@ import {
   projectSupport,
 } from './projections';
 
-const getBottom = (block: ScaledBlock): number => block.position.z;
+/** Bounds the steps of the guide and the cost of the diagram. 200 items of any count need about 400. */
+export const MAX_BLOCK_COUNT = 450;
 
 const sortBlocks = (blocks: readonly ScaledBlock[], axis: Axis): ScaledBlock[] =>
   blocks.slice().sort((a, b) => a.position[axis] - b.position[axis]);
@@ -33,22 +33,27 @@ function* dropBlocks(blocks: readonly ScaledBlock[]): Steps<ScaledBlock[]> {
   const droppedBlocks: ScaledBlock[] = [];
   const projections: Projection[] = [];
   for (const block of sortBlocks(blocks, 'z')) {
+    if (droppedBlocks.length >= MAX_BLOCK_COUNT) break;
     for (const part of yield* dropBlock(block, projections)) {
-      // Splitting can leave thousands of blocks, too many to sort in one step.
-      insertSorted(droppedBlocks, part, getBottom);
+      droppedBlocks.push(part);
       projections.push(projectSupport(part));
-      yield;
     }
   }
-  return droppedBlocks;
+  return sortBlocks(droppedBlocks, 'z').slice(0, MAX_BLOCK_COUNT);
 }
 
 /**
  * Moves non-overlapping blocks toward the origin until every unit rests on the floor or on another
  * unit. Returns them from the bottom up, which is a packing order: nothing is above a unit when it
- * is lowered.
+ * is lowered. Blocks beyond `MAX_BLOCK_COUNT` are left out.
  */
-export function* compactBlocks(blocks: readonly ScaledBlock[]): Steps<ScaledBlock[]> {
+export function* compactBlocks(
+  blocks: readonly ScaledBlock[],
+  anchor: Anchor,
+): Steps<ScaledBlock[]> {
+  // These blocks are already adjacent, and sliding would move them off their supports.
+  if (anchor === 'origin') return yield* dropBlocks(blocks);
+
   const blocksAfterX = yield* slideBlocks(blocks, 'x');
   const blocksAfterY = yield* slideBlocks(blocksAfterX, 'y');
   return yield* dropBlocks(blocksAfterY);

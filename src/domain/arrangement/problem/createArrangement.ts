@@ -1,4 +1,4 @@
-import type { Arrangement, ArrangementItem, Block, Steps, Vector } from '../types';
+import type { Arrangement, ArrangementItem, Block, Vector } from '../types';
 import type { ScaledBlock, ScaledItem, Triple } from './types';
 
 /** Puts the item's own sides in the order of `unitSize`, so that no rounding reaches the caller. */
@@ -20,26 +20,23 @@ const unscaleBlock = (block: ScaledBlock, scale: number): Block => {
 };
 
 /** Converts `scaledBlocks` to the caller's unit. `hasProof` decides the status if units are left. */
-export function* createArrangement(
+export const createArrangement = (
   items: readonly ArrangementItem[],
   scaledBlocks: readonly ScaledBlock[],
   scale: number,
   hasProof: boolean,
-): Steps<Arrangement> {
-  const blocks: Block[] = [];
+): Arrangement => {
   const remainders = items.map(({ count }, itemIndex) => ({ itemIndex, count }));
   for (const block of scaledBlocks) {
-    blocks.push(unscaleBlock(block, scale));
     const remainder = remainders[block.item.itemIndex];
     if (remainder) remainder.count -= block.unitCounts.x * block.unitCounts.y * block.unitCounts.z;
-    yield;
   }
 
   const unplacedItems = remainders.filter(({ count }) => count > 0);
   const incompleteStatus = hasProof ? 'infeasible' : 'unknown';
   return {
     status: unplacedItems.length === 0 ? 'feasible' : incompleteStatus,
-    blocks,
+    blocks: scaledBlocks.map((block) => unscaleBlock(block, scale)),
     unplacedItems,
   };
-}
+};

@@ -6,6 +6,8 @@ import { getMedian } from './geometry';
 import { findIntegerScale, scaleBoxSide, scaleUnitSide } from './integerScale';
 import type { Problem, ScaledItem, Triple } from './types';
 
+const MIN_BULK_UNIT_COUNT = 100;
+
 type SortedItem = { itemIndex: number; count: number; sides: Vector };
 
 const sortSides = ({ l, w, h }: Dimensions): Vector => [
@@ -48,10 +50,12 @@ const scaleItem = (item: SortedItem, scale: number, boxSize: Triple): ScaledItem
 export const createProblem = (box: Dimensions, items: readonly ArrangementItem[]): Problem => {
   const fittingItems: SortedItem[] = [];
   const unitSides: number[] = [];
+  let unitCount = 0;
   items.forEach((item, itemIndex) => {
     if (!fitsInAnyOrientation(item, box)) return;
     fittingItems.push({ itemIndex, count: item.count, sides: sortSides(item) });
     unitSides.push(item.l, item.w, item.h);
+    unitCount += item.count;
   });
 
   const scale = findIntegerScale(unitSides, Math.max(box.l, box.w, box.h));
@@ -67,5 +71,6 @@ export const createProblem = (box: Dimensions, items: readonly ArrangementItem[]
       .map((item) => scaleItem(item, scale, boxSize))
       .sort((a, b) => b.unitVolume - a.unitVolume || a.itemIndex - b.itemIndex),
     hasOversizedItem: fittingItems.length < items.length,
+    isBulk: unitCount >= MIN_BULK_UNIT_COUNT,
   };
 };

@@ -27,7 +27,13 @@ export type Problem = {
   /** The items that fit in the empty box, by descending unit volume. */
   items: ScaledItem[];
   hasOversizedItem: boolean;
+
+  /** Whether there are so many units that the number of blocks matters. */
+  isBulk: boolean;
 };
+
+/** The corner of an empty space at which a block goes: nearest to the origin, or to any box corner. */
+export type Anchor = 'origin' | 'nearestCorner';
 
 export type ScaledBlock = {
   item: ScaledItem;

@@ -11,7 +11,7 @@ type Bounds = {
 };
 
 /** An empty cuboid that cannot grow in any direction. Spaces overlap each other. */
-export type Space = Bounds & SortedSides;
+export type Space = Bounds & SortedSides & { volume: number };
 
 // Bounds the cost of one placement. Only plans of dozens of items reach it.
 const MAX_SPACE_COUNT = 48;
@@ -30,7 +30,7 @@ const createSpace = (
   const shortSide = Math.min(x, y, z);
   const longSide = Math.max(x, y, z);
   const middleSide = getMedian(x, y, z);
-  return { minX, minY, minZ, maxX, maxY, maxZ, shortSide, middleSide, longSide };
+  return { minX, minY, minZ, maxX, maxY, maxZ, shortSide, middleSide, longSide, volume: x * y * z };
 };
 
 export const createBoxSpace = ({ x, y, z }: Triple): Space => createSpace(0, 0, 0, x, y, z);
@@ -46,8 +46,7 @@ export const canHold = (space: SortedSides, unit: SortedSides): boolean =>
   unit.middleSide <= space.middleSide &&
   unit.longSide <= space.longSide;
 
-export const getSpaceVolume = (space: Space): number =>
-  space.shortSide * space.middleSide * space.longSide;
+const compareByDescendingVolume = (a: Space, b: Space): number => b.volume - a.volume;
 
 const hasOverlap = (a: Bounds, b: Bounds): boolean =>
   a.minX < b.maxX &&
@@ -68,15 +67,27 @@ const isInsideAny = (inner: Bounds, spaces: readonly Space[]): boolean =>
       outer.maxZ >= inner.maxZ,
   );
 
-/** Adds the part of `space` on each of the six sides of `used`, if it is `minSide` thick. */
-const addRemainders = (parts: Space[], space: Space, used: Bounds, minSide: number): void => {
+/**
+ * Adds the part of `space` on each of the six sides of `used`, if it is `minSide` thick. Without
+ * `hasOverhangs`, the part above `used` is limited to its footprint.
+ */
+const addRemainders = (
+  parts: Space[],
+  space: Space,
+  used: Bounds,
+  minSide: number,
+  hasOverhangs: boolean,
+): void => {
   const { minX, minY, minZ, maxX, maxY, maxZ } = space;
   if (used.minX - minX >= minSide) parts.push(createSpace(minX, minY, minZ, used.minX, maxY, maxZ));
   if (maxX - used.maxX >= minSide) parts.push(createSpace(used.maxX, minY, minZ, maxX, maxY, maxZ));
   if (used.minY - minY >= minSide) parts.push(createSpace(minX, minY, minZ, maxX, used.minY, maxZ));
   if (maxY - used.maxY >= minSide) parts.push(createSpace(minX, used.maxY, minZ, maxX, maxY, maxZ));
   if (used.minZ - minZ >= minSide) parts.push(createSpace(minX, minY, minZ, maxX, maxY, used.minZ));
-  if (maxZ - used.maxZ >= minSide) parts.push(createSpace(minX, minY, used.maxZ, maxX, maxY, maxZ));
+  if (maxZ - used.maxZ >= minSide) {
+    const base = hasOverhangs ? space : used;
+    parts.push(createSpace(base.minX, base.minY, used.maxZ, base.maxX, base.maxY, maxZ));
+  }
 };
 
 /** Returns the spaces left around `block`, without those too small for `smallestSides`. */
@@ -84,6 +95,7 @@ export const subtractBlock = (
   spaces: readonly Space[],
   block: ScaledBlock,
   smallestSides: SortedSides,
+  hasOverhangs: boolean,
 ): Space[] => {
   const used = {
     minX: block.position.x,
@@ -96,15 +108,18 @@ export const subtractBlock = (
   const result: Space[] = [];
   const parts: Space[] = [];
   for (const space of spaces) {
-    if (hasOverlap(space, used)) addRemainders(parts, space, used, smallestSides.shortSide);
-    else if (canHold(space, smallestSides)) result.push(space);
+    if (hasOverlap(space, used)) {
+      addRemainders(parts, space, used, smallestSides.shortSide, hasOverhangs);
+    } else if (canHold(space, smallestSides)) {
+      result.push(space);
+    }
   }
 
   // A part can only be inside a larger space, so the larger parts are added first.
-  for (const part of parts.sort((a, b) => getSpaceVolume(b) - getSpaceVolume(a))) {
+  for (const part of parts.sort(compareByDescendingVolume)) {
     if (canHold(part, smallestSides) && !isInsideAny(part, result)) result.push(part);
   }
   return result.length > MAX_SPACE_COUNT
-    ? result.sort((a, b) => getSpaceVolume(b) - getSpaceVolume(a)).slice(0, MAX_SPACE_COUNT)
+    ? result.sort(compareByDescendingVolume).slice(0, MAX_SPACE_COUNT)
     : result;
 };

@@ -1,23 +1,21 @@
-import { insertSorted } from '../insertSorted';
-import type { ScaledBlock, ScaledItem, Triple } from '../problem/types';
-import { canHold, getSpaceSize, getSpaceVolume, type Space } from './emptySpaces';
+import type { Anchor, ScaledBlock, ScaledItem, Triple } from '../problem/types';
+import { canHold, getSpaceSize, type Space } from './emptySpaces';
 import { listGridPatterns } from './gridPatterns';
 import { createPinwheelBlocks, listPinwheelPatterns } from './pinwheelPatterns';
 import type { Pattern, Strategy } from './types';
 
 export type Placement = { pattern: Pattern; space: Space; score: number };
 
-// These limits bound the cost of one iteration and the branching of the search.
-const MAX_COMPARED_SPACE_COUNT = 6;
+// Bounds the branching of the search.
 const MAX_PLACEMENT_COUNT = 10;
 
-const getDescendingKey = ({ score }: Placement): number => -score;
-
+/** Keeps `placements` in descending order of score, and within `MAX_PLACEMENT_COUNT`. */
 const insertPlacement = (placements: Placement[], placement: Placement): void => {
   const lowestKept = placements[MAX_PLACEMENT_COUNT - 1];
   if (lowestKept && placement.score <= lowestKept.score) return;
   if (lowestKept) placements.pop();
-  insertSorted(placements, placement, getDescendingKey);
+  const index = placements.findIndex(({ score }) => score < placement.score);
+  placements.splice(index === -1 ? placements.length : index, 0, placement);
 };
 
 /** Lists the best ways to place up to `unitCount` units of `item`, by descending score. */
@@ -29,8 +27,8 @@ export const listPlacements = (
 ): Placement[] => {
   const smallestSpaces = spaces
     .filter((space) => canHold(space, item))
-    .sort((a, b) => getSpaceVolume(a) - getSpaceVolume(b))
-    .slice(0, MAX_COMPARED_SPACE_COUNT);
+    .sort((a, b) => a.volume - b.volume)
+    .slice(0, strategy.maxSpaceCount);
 
   const placements: Placement[] = [];
   for (const space of smallestSpaces) {
@@ -59,7 +57,7 @@ const getNearestCornerPosition = (space: Space, size: Triple, boxSize: Triple): 
 export const createBlocks = (
   item: ScaledItem,
   { pattern, space }: Placement,
-  anchor: Strategy['anchor'],
+  anchor: Anchor,
   boxSize: Triple,
 ): ScaledBlock[] => {
   const position =

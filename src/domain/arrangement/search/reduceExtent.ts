@@ -1,20 +1,23 @@
 import { AXES, getBlockEnd, getTotalVolume, getVolume } from '../problem/geometry';
 import type { Axis, Problem, ScaledBlock, Triple } from '../problem/types';
 import type { Steps } from '../types';
-import { searchBlocks } from './searchBlocks';
-import { ALL_STRATEGIES } from './strategies';
+import { EMPTY_RESULT, searchBlocks } from './searchBlocks';
+import { FLOOR_STRATEGY, listBulkStrategies, TIGHT_STRATEGIES } from './strategies';
+import type { SearchResult } from './types';
 
 // An arrangement that fills less of its bounding cuboid than this is worth another attempt.
 const MIN_EXTENT_FILL = 0.5;
 
 // With more blocks than this, the attempts take far longer than the search that they refine.
-const MAX_BLOCK_COUNT = 50;
+const MAX_REDUCIBLE_BLOCK_COUNT = 50;
 
 // Each attempt shortens one side of the bounding cuboid to this fraction.
 const REDUCTION_FACTOR = 0.7;
 
 // Each attempt gets the iterations of about this many greedy passes.
 const PASS_COUNT = 3;
+
+const OVERHANG_STRATEGIES = [FLOOR_STRATEGY, ...TIGHT_STRATEGIES];
 
 const getExtent = (blocks: readonly ScaledBlock[]): Triple => {
   const getEnd = (axis: Axis): number =>
@@ -36,39 +39,41 @@ const resizeProblem = (problem: Problem, boxSize: Triple): Problem | null => {
 /**
  * In a box with much spare room, the first arrangement found spreads over the floor, so the space
  * that it takes up says little about how small a box would do. This searches again in ever smaller
- * boxes, shortening the longest side first. `blocks` must hold every unit of `problem`.
+ * boxes, shortening the longest side first. `result` must hold every unit of `problem`.
  */
 export function* reduceExtent(
   problem: Problem,
-  blocks: readonly ScaledBlock[],
+  result: SearchResult,
   maxIterations: number,
-): Steps<readonly ScaledBlock[]> {
-  if (blocks.length > MAX_BLOCK_COUNT) return blocks;
+): Steps<SearchResult> {
+  if (result.blocks.length > MAX_REDUCIBLE_BLOCK_COUNT) return result;
 
+  const strategies = problem.isBulk ? listBulkStrategies(problem) : OVERHANG_STRATEGIES;
+  const attemptIterations = PASS_COUNT * result.blocks.length;
   const maxExtentVolume = getTotalVolume(problem.items) / MIN_EXTENT_FILL;
-  let bestBlocks = blocks;
-  let remainingIterations = maxIterations;
+  let bestResult = result;
+  let remainingIterations = maxIterations - result.iterationCount;
   let reducibleAxes = AXES;
-  let extent = getExtent(blocks);
+  let extent = getExtent(result.blocks);
 
   while (getVolume(extent) > maxExtentVolume && reducibleAxes.length > 0) {
     const axis = reducibleAxes.reduce((a, b) => (extent[b] > extent[a] ? b : a));
     const boxSize = { ...extent, [axis]: Math.floor(extent[axis] * REDUCTION_FACTOR) };
-    const smallerProblem = remainingIterations > 0 ? resizeProblem(problem, boxSize) : null;
-    const limits = {
-      maxIterations: remainingIterations,
-      softMaxIterations: PASS_COUNT * blocks.length,
-      targetSkippedVolume: 0,
-    };
-    const result = smallerProblem && (yield* searchBlocks(smallerProblem, ALL_STRATEGIES, limits));
+    const smallerProblem = resizeProblem(problem, boxSize);
+    const attempt = smallerProblem
+      ? yield* searchBlocks(smallerProblem, strategies, EMPTY_RESULT, {
+          maxIterations: remainingIterations,
+          shouldStopEarly: (iterationCount) => iterationCount >= attemptIterations,
+        })
+      : EMPTY_RESULT;
 
-    remainingIterations -= result?.iterationCount ?? 0;
-    if (result?.isComplete) {
-      bestBlocks = result.blocks;
-      extent = getExtent(bestBlocks);
+    remainingIterations -= attempt.iterationCount;
+    if (attempt.skippedVolume === 0) {
+      bestResult = attempt;
+      extent = getExtent(attempt.blocks);
     } else {
       reducibleAxes = reducibleAxes.filter((other) => other !== axis);
     }
   }
-  return bestBlocks;
+  return bestResult;
 }

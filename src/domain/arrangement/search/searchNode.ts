@@ -1,6 +1,6 @@
 import { RELATIVE_TOLERANCE } from '../problem/integerScale';
 import type { Problem, ScaledBlock, Triple } from '../problem/types';
-import { canHold, createBoxSpace, getSpaceVolume, type Space, subtractBlock } from './emptySpaces';
+import { canHold, createBoxSpace, type Space, subtractBlock } from './emptySpaces';
 import { createItemSequence, isSameSequence, type ItemSequence } from './itemSequence';
 import { createBlocks, type Placement } from './placements';
 import type { Strategy } from './types';
@@ -37,8 +37,10 @@ export const createRootNode = ({ boxSize, items }: Problem, strategy: Strategy):
 /** Different priorities often give the same order, and so the same search tree. */
 export const isSameRoot = (a: SearchNode, b: SearchNode): boolean =>
   a.strategy.getScore === b.strategy.getScore &&
+  a.strategy.maxSpaceCount === b.strategy.maxSpaceCount &&
   a.strategy.anchor === b.strategy.anchor &&
   a.strategy.hasPinwheels === b.strategy.hasPinwheels &&
+  a.strategy.hasOverhangs === b.strategy.hasOverhangs &&
   isSameSequence(a.sequence, b.sequence);
 
 export const applyPlacement = (
@@ -54,7 +56,8 @@ export const applyPlacement = (
   const remainingCount = unplacedCount > 0 ? unplacedCount : (next?.item.count ?? 0);
   const spaces = sequence
     ? addedBlocks.reduce(
-        (spacesLeft, block) => subtractBlock(spacesLeft, block, sequence.smallestSides),
+        (spacesLeft, block) =>
+          subtractBlock(spacesLeft, block, sequence.smallestSides, strategy.hasOverhangs),
         node.spaces,
       )
     : [];
@@ -77,7 +80,7 @@ export const getLeastSkippedVolume = (node: SearchNode, { item, next }: ItemSequ
   let capacity = 0;
   for (const space of node.spaces) {
     if (!canHold(space, item)) continue;
-    capacity += Math.floor((getSpaceVolume(space) / item.unitVolume) * (1 + RELATIVE_TOLERANCE));
+    capacity += Math.floor((space.volume / item.unitVolume) * (1 + RELATIVE_TOLERANCE));
   }
 
   let volume = node.skippedVolume + Math.max(0, node.remainingCount - capacity) * item.unitVolume;

@@ -1,5 +1,8 @@
-import type { ScaledItem, Triple } from '../problem/types';
+import type { Problem, ScaledItem, Triple } from '../problem/types';
 import type { Pattern, Strategy } from './types';
+
+// With more items than this, few steps matter more to the packer than flat layers.
+const MAX_LAYERED_ITEM_COUNT = 10;
 
 const getUnitVolume = (item: ScaledItem): number => item.unitVolume;
 
@@ -11,6 +14,10 @@ const getFloorScore = ({ unitCount, size }: Pattern, spaceSize: Triple): number 
 const getTightnessScore = ({ unitCount, size }: Pattern, spaceSize: Triple): number =>
   unitCount * (size.x / spaceSize.x + size.y / spaceSize.y + size.z / spaceSize.z);
 
+/** Prefers the most units, which gives the fewest blocks, and then the most floor. */
+const getCountScore = ({ unitCount, size }: Pattern, spaceSize: Triple): number =>
+  unitCount + (size.x / spaceSize.x) * (size.y / spaceSize.y);
+
 const PRIORITY_FUNCTIONS: Strategy['getPriority'][] = [
   getUnitVolume,
   (item) => item.longSide * item.middleSide,
@@ -19,23 +26,36 @@ const PRIORITY_FUNCTIONS: Strategy['getPriority'][] = [
   (item) => item.unitVolume * item.count,
 ];
 
+/** Packs as a person would: large units first, lying flat, from one corner. */
+export const FLOOR_STRATEGY: Strategy = {
+  getPriority: getUnitVolume,
+  getScore: getFloorScore,
+  maxSpaceCount: 6,
+  anchor: 'origin',
+  hasPinwheels: false,
+  hasOverhangs: true,
+};
+
+const TIGHT_ORIGIN_STRATEGY: Strategy = { ...FLOOR_STRATEGY, getScore: getTightnessScore };
+
 export const TIGHT_STRATEGIES: readonly Strategy[] = [
-  {
-    getPriority: getUnitVolume,
-    getScore: getTightnessScore,
-    anchor: 'origin',
-    hasPinwheels: false,
-  },
+  TIGHT_ORIGIN_STRATEGY,
   ...PRIORITY_FUNCTIONS.map((getPriority): Strategy => ({
+    ...TIGHT_ORIGIN_STRATEGY,
     getPriority,
-    getScore: getTightnessScore,
     anchor: 'nearestCorner',
     hasPinwheels: true,
   })),
 ];
 
-/** Starts as a person would: large units first, lying flat, from one corner. */
-export const ALL_STRATEGIES: readonly Strategy[] = [
-  { getPriority: getUnitVolume, getScore: getFloorScore, anchor: 'origin', hasPinwheels: false },
-  ...TIGHT_STRATEGIES,
-];
+// It compares every space, because the smallest ones would divide an item into many blocks.
+const LAYER_STRATEGY: Strategy = {
+  ...FLOOR_STRATEGY,
+  maxSpaceCount: Infinity,
+  hasOverhangs: false,
+};
+const COUNT_STRATEGY: Strategy = { ...LAYER_STRATEGY, getScore: getCountScore };
+
+/** The strategies without overhangs. */
+export const listBulkStrategies = ({ items }: Problem): Strategy[] =>
+  items.length <= MAX_LAYERED_ITEM_COUNT ? [LAYER_STRATEGY, COUNT_STRATEGY] : [COUNT_STRATEGY];

@@ -1,4 +1,4 @@
-import type { Axis, ScaledItem, Triple } from '../problem/types';
+import type { Anchor, Axis, ScaledBlock, ScaledItem, Triple } from '../problem/types';
 
 /** Units of one item that the search places together: one grid, or a pinwheel of four grids. */
 export type Pattern = {
@@ -20,7 +20,24 @@ export type Strategy = {
   /** Patterns with a higher score are tried first. */
   getScore: (pattern: Pattern, spaceSize: Triple) => number;
 
-  /** The corner of a space at which a pattern goes: nearest to the origin, or to any box corner. */
-  anchor: 'origin' | 'nearestCorner';
+  /** Bounds the cost of one iteration: only this many of the smallest spaces are compared. */
+  maxSpaceCount: number;
+  anchor: Anchor;
   hasPinwheels: boolean;
+
+  /** If false, a block lies wholly on the floor or on one other block, so it never splits. */
+  hasOverhangs: boolean;
 };
+
+export type SearchResult = {
+  /** They do not overlap, but are not yet supported. */
+  blocks: readonly ScaledBlock[];
+  anchor: Anchor;
+
+  /** The volume of the units that `blocks` leaves out: 0 for a complete arrangement. */
+  skippedVolume: number;
+  iterationCount: number;
+};
+
+/** `skippedVolume` is that of the best arrangement so far. */
+export type StopCondition = (iterationCount: number, skippedVolume: number) => boolean;
