@@ -12,7 +12,8 @@ import type { Arrangement, ArrangementItem, SearchOptions, Steps } from './types
 
 const DEFAULT_OPTIONS: SearchOptions = { maxIterations: 1500 };
 
-function* finishResult(
+/** Returns the blocks of `result` in packing order, each on its support. */
+function* finishBlocks(
   problem: Problem,
   result: SearchResult,
   maxIterations: number,
@@ -30,15 +31,15 @@ export function* findArrangementInSteps(
   const problem = createProblem(box, items);
   const first = yield* runFirstStage(problem, maxIterations);
   if (first.skippedVolume === 0) {
-    const blocks = yield* finishResult(problem, first, maxIterations);
+    const blocks = yield* finishBlocks(problem, first, maxIterations);
     return createArrangement(items, blocks, problem.scale, problem.hasOversizedItem);
   }
 
   const isOverCapacity = hasCapacityProof(problem);
   const second = yield* runSecondStage(problem, first, isOverCapacity, maxIterations);
-  let blocks = yield* finishResult(problem, second, maxIterations);
+  let blocks = yield* finishBlocks(problem, second, maxIterations);
 
-  // Overhanging blocks split up to the limit. Those of the first stage of a bulk plan never split.
+  // Splitting overhangs reached the limit and lost units. The first stage of a bulk plan has none.
   if (blocks.length === MAX_BLOCK_COUNT) blocks = yield* compactBlocks(first.blocks, first.anchor);
   const hasProof = problem.hasOversizedItem || isOverCapacity;
   return createArrangement(items, blocks, problem.scale, hasProof);

@@ -28,7 +28,7 @@ export const listPlacements = (
   const smallestSpaces = spaces
     .filter((space) => canHold(space, item))
     .sort((a, b) => a.volume - b.volume)
-    .slice(0, strategy.maxSpaceCount);
+    .slice(0, strategy.comparedSpaceCount);
 
   const placements: Placement[] = [];
   for (const space of smallestSpaces) {

@@ -37,7 +37,7 @@ export const createRootNode = ({ boxSize, items }: Problem, strategy: Strategy):
 /** Different priorities often give the same order, and so the same search tree. */
 export const isSameRoot = (a: SearchNode, b: SearchNode): boolean =>
   a.strategy.getScore === b.strategy.getScore &&
-  a.strategy.maxSpaceCount === b.strategy.maxSpaceCount &&
+  a.strategy.comparedSpaceCount === b.strategy.comparedSpaceCount &&
   a.strategy.anchor === b.strategy.anchor &&
   a.strategy.hasPinwheels === b.strategy.hasPinwheels &&
   a.strategy.hasOverhangs === b.strategy.hasOverhangs &&

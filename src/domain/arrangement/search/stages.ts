@@ -11,13 +11,13 @@ const BULK_ITERATIONS_PER_ITEM = 5;
 
 // The iterations for an infeasible plan, divided by its number of items: further passes improve a
 // plan of one or two items the most.
-const PROVEN_ITERATION_BUDGET = 48;
+const PROVEN_ITERATION_BUDGET = 24;
 
 // A search that still leaves out more than this fraction of the volume after its initial
 // iterations rarely succeeds later, so it stops before `maxIterations`.
-const MAX_SKIPPED_FRACTION = 0.06;
-const MIN_INITIAL_ITERATIONS = 100;
-const INITIAL_ITERATIONS_PER_ITEM = 15;
+const MAX_SKIPPED_FRACTION = 0.07;
+const MIN_INITIAL_ITERATIONS = 80;
+const INITIAL_ITERATIONS_PER_ITEM = 10;
 
 /** With a proof, the best possible result leaves out one unit of the smallest item. */
 const createProvenStopCondition = ({ items }: Problem): StopCondition => {

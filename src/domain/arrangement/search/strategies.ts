@@ -30,7 +30,7 @@ const PRIORITY_FUNCTIONS: Strategy['getPriority'][] = [
 export const FLOOR_STRATEGY: Strategy = {
   getPriority: getUnitVolume,
   getScore: getFloorScore,
-  maxSpaceCount: 6,
+  comparedSpaceCount: 6,
   anchor: 'origin',
   hasPinwheels: false,
   hasOverhangs: true,
@@ -51,7 +51,7 @@ export const TIGHT_STRATEGIES: readonly Strategy[] = [
 // It compares every space, because the smallest ones would divide an item into many blocks.
 const LAYER_STRATEGY: Strategy = {
   ...FLOOR_STRATEGY,
-  maxSpaceCount: Infinity,
+  comparedSpaceCount: Infinity,
   hasOverhangs: false,
 };
 const COUNT_STRATEGY: Strategy = { ...LAYER_STRATEGY, getScore: getCountScore };

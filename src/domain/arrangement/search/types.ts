@@ -21,7 +21,7 @@ export type Strategy = {
   getScore: (pattern: Pattern, spaceSize: Triple) => number;
 
   /** Bounds the cost of one iteration: only this many of the smallest spaces are compared. */
-  maxSpaceCount: number;
+  comparedSpaceCount: number;
   anchor: Anchor;
   hasPinwheels: boolean;
 
@@ -30,7 +30,7 @@ export type Strategy = {
 };
 
 export type SearchResult = {
-  /** They do not overlap, but are not yet supported. */
+  /** They do not overlap, but may be unsupported until compaction. */
   blocks: readonly ScaledBlock[];
   anchor: Anchor;
 
