@@ -19,11 +19,24 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
 ];
 
+const PLAIN_BABEL_OPTIONS = { configFile: false, presets: ['babel-preset-expo'] };
+
 const ALIASES = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 
 const createPlatformProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: {
+    // Packages need neither NativeWind nor the React Compiler, and both slow the first run.
+    '/node_modules/.*\\.[jt]sx?$': [
+      'babel-jest',
+      { ...PLAIN_BABEL_OPTIONS, caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch,
   testPathIgnorePatterns: LOGIC_DIRECTORIES,
@@ -49,7 +62,7 @@ module.exports = {
       displayName: 'logic',
       testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
       transform: {
-        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+        '\\.ts$': ['babel-jest', PLAIN_BABEL_OPTIONS],
       },
       moduleNameMapper: ALIASES,
     },

@@ -14,3 +14,13 @@ textarea {
 [aria-label^='Reorder'] {
   touch-action: none;
 }
+
+/* A device keeps the layout of an inactive screen, which its recycling lists rely on. */
+div[style*='display: none'] {
+  display: flex !important;
+}
+
+div[style*='display: none'],
+div[style*='display: none'] * {
+  visibility: hidden !important;
+}

@@ -68,7 +68,7 @@ const PLANS: SamplePlan[] = [
     boxPresetId: 'Large',
     fillerWeight: 0.2,
     ...createPostage(310, 18),
-    items: createItems({ Planter: 6 }),
+    items: createItems({ Planter: 7 }),
     doneCount: 2,
   },
   {

@@ -33,11 +33,12 @@ export const useLiveField = <Value, Text>(
   const edit = lastEdit?.field === field && isSameValue(lastEdit.value, value) ? lastEdit : null;
 
   const handleChange = (draft: Draft<Value, Text>): void => {
-    if (!edit || edit.draft.source) initialValueRef.current = null;
-    initialValueRef.current ??= { value };
+    const isStillTyping = edit !== null && !edit.draft.source;
+    const initial = (isStillTyping ? initialValueRef.current : null) ?? { value };
+    initialValueRef.current = initial;
 
     const result = parseDraft(field, draft);
-    const nextValue = result.ok ? result.value : initialValueRef.current.value;
+    const nextValue = result.ok ? result.value : initial.value;
     setLastEdit({ draft, error: result.ok ? undefined : result.message, field, value: nextValue });
     if (!isSameValue(nextValue, value)) onChangeValue(nextValue);
   };

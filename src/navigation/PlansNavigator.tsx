@@ -53,7 +53,8 @@ export const PlansNavigator = (): ReactElement => {
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        ...((isTwoPane || isMotionReduced) && { animation: 'none' }),
+        ...(isMotionReduced && { animation: 'fade' }),
+        ...(isTwoPane && { animation: 'none' }),
       }}
       layout={({ state, children }) => {
         const params = state.routes[1]?.params;

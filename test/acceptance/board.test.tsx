@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   expectLabel,
@@ -10,6 +9,7 @@ import {
   typeText,
 } from '@test/appDriver';
 import { buildAppData, buildItem, buildPlan } from '@test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const buildShop = () =>
   buildAppData({

@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
   expectLabel,
   expectNoText,
@@ -10,6 +9,7 @@ import {
   readStored,
 } from '@test/appDriver';
 import { buildAppData, buildItem, buildPlan, buildPreset } from '@test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const SIZE = { Length: '30', Width: '20', Height: '12' };
 const DEEP = buildPreset({ id: 'deep', name: 'Deep', innerL: 20, innerH: 20, sortIndex: 1 });

@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
   expectText,
   launchOnPlan,
@@ -9,6 +8,7 @@ import {
   waitForSave,
 } from '@test/appDriver';
 import { buildAppData, buildChecklistItem, buildPlan } from '@test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const openChecklist = async (overrides = {}) => {
   const services = await launchOnPlan(

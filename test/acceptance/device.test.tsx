@@ -1,4 +1,3 @@
-import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   expectLabel,
@@ -14,6 +13,7 @@ import {
   typeText,
 } from '@test/appDriver';
 import { buildAppData, buildPlan } from '@test/builders';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import * as cardFacts from '@/screens/board/card/getCardFacts';

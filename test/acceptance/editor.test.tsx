@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   closePlan,
@@ -13,6 +12,7 @@ import {
   waitForSave,
 } from '@test/appDriver';
 import { buildAppData, buildChecklistItem, buildItem, buildPlan } from '@test/builders';
+import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 const launchWithPlan = (overrides) => launchOnPlan(buildAppData({ plans: [buildPlan(overrides)] }));

@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
   addItem,
   expectLabel,
@@ -11,6 +10,7 @@ import {
   typeText,
 } from '@test/appDriver';
 import { buildAppData, buildItem, buildPlan, buildSettings } from '@test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 const BOWL = { Name: 'Bowl', Length: '16', Width: '16', Height: '8' };

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   expectNoText,
   expectText,
@@ -9,6 +8,7 @@ import {
   waitForSave,
 } from '@test/appDriver';
 import { buildAppData, buildPlan, buildSettings } from '@test/builders';
+import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '@/domain/backup/serializeBackup';
 
@@ -101,7 +101,7 @@ it('finds a currency by its country', async () => {
   const services = await openSettings();
 
   await press(/Currency/);
-  typeText('Search by code, name or country', 'japan');
+  typeText('Search currencies', 'japan');
   await press(/Yen/, 'radio');
 
   expect(readStored(services, 'settings').currency).toBe('JPY');

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   addItem,
   expectLabel,
@@ -16,6 +15,7 @@ import {
   waitForSave,
 } from '@test/appDriver';
 import { buildAppData, buildChecklistItem, buildItem, buildPlan } from '@test/builders';
+import { screen } from '@testing-library/react-native';
 
 import { serializeBackup } from '@/domain/backup/serializeBackup';
 

@@ -8,9 +8,6 @@ import type { FieldBinding } from '@/lib/types/FieldBinding';
 
 import { NumberInput } from './NumberInput';
 
-// Three digits still fit the input at this scale.
-const MAX_COUNT_FONT_SCALE = 1.5;
-
 type CountStepperProps = {
   /** Names the input; the buttons are named after it. */
   label: string;
@@ -45,8 +42,8 @@ export const CountStepper = ({ label, field, binding }: CountStepperProps): Reac
         binding={binding}
         inputMode="numeric"
         variant="cardTitle"
-        maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
-        className="z-10 -mx-1.5 w-touch px-0 text-center"
+        alignment="center"
+        className="z-10 -mx-1.5"
       />
       <IconButton
         icon="add"

@@ -7,17 +7,21 @@ import { FieldMessage } from './FieldMessage';
 
 type FieldRowProps = { label: string; error?: string; hint?: string; children: ReactNode };
 
-/** A label with its control to the right, and a message under both. */
+/** A label with its control to the right, or under it where both do not fit, and a message. */
 export const FieldRow = ({ label, error, hint, children }: FieldRowProps): ReactElement => (
   <View className="px-4">
-    <View className="min-h-row flex-row items-center justify-between gap-2">
-      <AppText aria-hidden className="shrink py-2">
+    <View className="flex-row flex-wrap items-center gap-x-1">
+      <AppText aria-hidden className="max-w-full py-2">
         {label}
       </AppText>
-      {children}
+      <View className="min-h-row max-w-full grow flex-row items-center justify-end gap-1.5">
+        {children}
+      </View>
     </View>
-    <View className={error || hint ? '-mt-2.5' : ''}>
-      <FieldMessage error={error} hint={hint} />
-    </View>
+    {(error ?? hint) && (
+      <View className="-mt-2">
+        <FieldMessage error={error} hint={hint} />
+      </View>
+    )}
   </View>
 );

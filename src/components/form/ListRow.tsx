@@ -7,6 +7,7 @@ import { Icon } from '@/components/text/Icon';
 import type { TextVariant } from '@/components/text/textVariants';
 import type { ColorName } from '@/lib/constants/colors';
 import type { IconName } from '@/lib/constants/icons';
+import { keepUnitsTogether } from '@/lib/format/keepUnitsTogether';
 
 const ROW_CLASSES = 'min-h-row flex-row items-center gap-2.5 px-4 py-2';
 
@@ -31,16 +32,16 @@ export const ListRow = ({
   labelVariant,
   caption,
   icon,
-  iconColor = labelColor,
-  leading = icon && <Icon name={icon} color={iconColor} />,
+  iconColor,
+  leading,
   value,
   onPress,
-  trailing = onPress && <Icon name="forward" size={20} color="textTertiary" />,
+  trailing,
   ...touchableProps
 }: ListRowProps): ReactElement => {
   const content = (
     <>
-      {leading}
+      {icon ? <Icon name={icon} color={iconColor ?? labelColor} /> : leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant={labelVariant} color={labelColor} className="max-w-full">
@@ -54,11 +55,11 @@ export const ListRow = ({
         </View>
         {caption && (
           <AppText variant="caption" color="textSecondary">
-            {caption}
+            {keepUnitsTogether(caption)}
           </AppText>
         )}
       </View>
-      {trailing}
+      {trailing ?? (onPress && <Icon name="forward" size={20} color="textTertiary" />)}
     </>
   );
 

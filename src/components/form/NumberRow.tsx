@@ -19,7 +19,7 @@ export const NumberRow = <Value,>({
   ...inputProps
 }: NumberRowProps<Value>): ReactElement => (
   <FieldRow label={label} error={inputProps.binding.error} hint={hint}>
-    <NumberInput aria-label={label} className="w-16 grow px-0 text-right" {...inputProps} />
+    <NumberInput aria-label={label} className="grow" {...inputProps} />
     <AppText variant="subtitle" color="textSecondary">
       {unit}
     </AppText>

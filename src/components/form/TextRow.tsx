@@ -5,8 +5,7 @@ import { AppText } from '@/components/text/AppText';
 import { BLANK_VALUE } from '@/lib/format/labels';
 
 import { DraftInput, type DraftInputProps } from './DraftInput';
-import { FieldMessage } from './FieldMessage';
-import { getLengthHint } from './getLengthHint';
+import { TextMessage } from './TextMessage';
 
 type TextRowProps = DraftInputProps<string> & {
   label: string;
@@ -33,10 +32,7 @@ export const TextRow = ({ label, isNote = false, ...inputProps }: TextRowProps):
         {...inputProps}
         {...(readOnly && { placeholder: BLANK_VALUE })}
       />
-      <FieldMessage
-        error={binding.error}
-        hint={readOnly ? undefined : getLengthHint(binding.draft.text, maxLength)}
-      />
+      <TextMessage draft={binding.draft} error={binding.error} maxLength={maxLength} />
     </View>
   );
 };

@@ -60,7 +60,7 @@ export const WeightRow = ({
         binding={bindPart('amount')}
         placeholder={placeholder}
         readOnly={readOnly}
-        className="w-14 grow px-0 text-right"
+        className="grow"
       />
       {text.unit === 'lb' || readOnly ? (
         renderUnit(text.unit)
@@ -80,7 +80,6 @@ export const WeightRow = ({
             binding={bindPart('ounces')}
             placeholder={placeholder}
             readOnly={readOnly}
-            className="w-16 px-0 text-right"
           />
           {renderUnit('oz')}
         </>

@@ -14,7 +14,7 @@ export const TitleBar = ({ title, subtitle, leading, trailing }: TitleBarProps):
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant="subtitle" color="textSecondary" numberOfLines={1} className="text-center">
+        <AppText variant="subtitle" color="textSecondary" numberOfLines={2} className="text-center">
           {subtitle}
         </AppText>
       )}

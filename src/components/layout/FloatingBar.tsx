@@ -9,16 +9,16 @@ const KEYBOARD_GAP = 8;
 
 type FloatingBarProps = { children: ReactNode };
 
-/** Floats at the bottom of the page, and rides on the keyboard while that is open. */
+/** Floats at the bottom of the page, and above the keyboard where there is room. */
 export const FloatingBar = ({ children }: FloatingBarProps): ReactElement => {
-  const { barOffset } = useFloatingBarLayout();
+  const { barOffset, isAboveKeyboard } = useFloatingBarLayout();
 
   return (
     <View
       className="absolute inset-0 justify-end"
       style={[POINTER_EVENTS.childrenOnly, { paddingBottom: barOffset }]}
     >
-      <KeyboardStickyView offset={{ opened: barOffset - KEYBOARD_GAP }}>
+      <KeyboardStickyView enabled={isAboveKeyboard} offset={{ opened: barOffset - KEYBOARD_GAP }}>
         <View className="w-full max-w-form self-center px-4">{children}</View>
       </KeyboardStickyView>
     </View>

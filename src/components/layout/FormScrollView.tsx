@@ -12,12 +12,12 @@ type FormScrollViewProps = { onScroll?: ScrollHandler; children: ReactNode };
 
 /** The body of a page. Keeps the focused input and its message above the keyboard and the bar. */
 export const FormScrollView = ({ onScroll, children }: FormScrollViewProps): ReactElement => {
-  const { barClearance, contentPadding } = useFloatingBarLayout();
+  const { barClearance, contentPadding, isAboveKeyboard } = useFloatingBarLayout();
 
   return (
     <FadingViewport>
       <KeyboardAwareScrollView
-        bottomOffset={barClearance + ROW_HEIGHT}
+        bottomOffset={(isAboveKeyboard ? barClearance : 0) + ROW_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         showsVerticalScrollIndicator={false}

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import type { MenuEntry } from '@/components/overlays/menu/MenuRow';
@@ -31,9 +31,13 @@ export const DragHandle = ({
   ];
   const { ref, onPress: openMenu } = useMenu(`Reorder ${label}`, () => [moves]);
 
-  const handlePressIn = (event: GestureResponderEvent): void => {
+  // The drag starts on touch down. A delayed `onPressIn` can come after a quick tap has ended,
+  // which would leave the row lifted.
+  const handleTouchDown = (event: GestureResponderEvent): boolean => {
     pressStartYRef.current = event.nativeEvent.pageY;
-    onDragStart();
+    if (moves.length > 0) onDragStart();
+
+    return false;
   };
 
   const handlePress = (event: GestureResponderEvent): void => {
@@ -43,17 +47,18 @@ export const DragHandle = ({
   };
 
   return (
-    <IconButton
-      ref={ref}
-      icon="dragHandle"
-      label={`Reorder ${label}`}
-      disabled={moves.length === 0}
-      accessibilityActions={moves.map((move) => ({ name: move.label, label: move.label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        moves.find((move) => move.label === nativeEvent.actionName)?.onSelect()
-      }
-      onPressIn={handlePressIn}
-      onPress={handlePress}
-    />
+    <View onStartShouldSetResponderCapture={handleTouchDown}>
+      <IconButton
+        ref={ref}
+        icon="dragHandle"
+        label={`Reorder ${label}`}
+        disabled={moves.length === 0}
+        accessibilityActions={moves.map((move) => ({ name: move.label, label: move.label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moves.find((move) => move.label === nativeEvent.actionName)?.onSelect()
+        }
+        onPress={handlePress}
+      />
+    </View>
   );
 };

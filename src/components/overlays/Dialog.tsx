@@ -25,7 +25,7 @@ export const Dialog = ({
   title,
   message,
   actions = [],
-  cancelLabel = actions.length > 0 ? 'Cancel' : 'OK',
+  cancelLabel,
 }: DialogProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
   const { isClosing, close } = useOverlayState();
@@ -62,7 +62,11 @@ export const Dialog = ({
                   }}
                 />
               ))}
-              <CapsuleButton label={cancelLabel} tone="neutral" onPress={close} />
+              <CapsuleButton
+                label={cancelLabel ?? (actions.length > 0 ? 'Cancel' : 'OK')}
+                tone="neutral"
+                onPress={close}
+              />
             </ScrollView>
           </View>
         </FadeInView>

@@ -20,7 +20,7 @@ export const AppText = ({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`${TEXT_VARIANTS[variant]} ${className}`}
+      className={`min-w-0 ${TEXT_VARIANTS[variant]} ${className}`}
       style={{ color: tokens[color] }}
       {...textProps}
     />

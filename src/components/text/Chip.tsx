@@ -26,7 +26,7 @@ export const Chip = ({ label, color, icon, isFilled, isLarge }: ChipProps): Reac
   return (
     <View className="max-w-full shrink rounded-full bg-surface">
       <View
-        className={`flex-row items-center gap-1 rounded-full border ${isLarge ? 'min-h-9 px-3' : 'min-h-6 px-2.5'}`}
+        className={`flex-row items-center gap-1 rounded-full border ${isLarge ? 'min-h-9 px-3' : 'min-h-6 px-2'}`}
         style={{
           borderColor: tokens[color],
           backgroundColor: applyOpacity(tokens[color], isFilled ? 1 : TINT_OPACITY),

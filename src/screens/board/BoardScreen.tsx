@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { boardAtom } from '@/atoms/board';
 import { boardControlsAtom, NO_FILTER } from '@/atoms/boardControls';
 import { createPlanAtom } from '@/atoms/planActions';
 import { CapsuleButton } from '@/components/buttons/CapsuleButton';
@@ -27,6 +27,7 @@ import { LaneColumns } from './lanes/LaneColumns';
 import { hasRoomForColumns } from './lanes/laneLayout';
 import { LanePager } from './lanes/LanePager';
 import { MatchList } from './lanes/MatchList';
+import { useBoard } from './useBoard';
 
 const MIN_INLINE_FILTER_WIDTH = 660;
 
@@ -37,9 +38,9 @@ export const BoardScreen = ({
   selectedPlanId,
   onOpenPlan,
 }: BoardScreenProps): ReactElement => {
+  const board = useBoard(useIsFocused());
   const [scrollOffset, handleScroll] = useScrollOffset();
 
-  const board = useAtomValue(boardAtom);
   const [filter, setFilter] = useAtom(useAtomValue(boardControlsAtom).filterAtom);
   const createPlan = useSetAtom(createPlanAtom);
 

@@ -10,6 +10,7 @@ import { getPresetBox } from '@/domain/boxes/presetOperations';
 import type { BoxPreset, Dimensions } from '@/domain/records/types';
 import { useShowOverlay } from '@/hooks/useOverlay';
 import { formatCount } from '@/lib/format/formatCount';
+import { keepUnitsTogether } from '@/lib/format/keepUnitsTogether';
 import { describeBoxSize } from '@/lib/format/planText';
 
 import { EditPresetSheet } from './EditPresetSheet';
@@ -38,7 +39,7 @@ export const PresetRow = ({ preset, largestBox }: PresetRowProps): ReactElement 
       <View className="flex-1">
         <AppText variant="cardTitle">{box.name}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {size}
+          {keepUnitsTogether(size)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {usage}

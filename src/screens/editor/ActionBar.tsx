@@ -52,7 +52,7 @@ export const ActionBar = ({ view, onAction }: ActionBarProps): ReactElement => {
             <AppText variant="cardTitle" numberOfLines={2}>
               {label}
             </AppText>
-            <AppText variant="chip" color="textSecondary" numberOfLines={1}>
+            <AppText variant="chip" color="textSecondary" numberOfLines={2}>
               <AppText variant="chip" color={getFitColor(voidState)}>
                 {fit}
               </AppText>

@@ -44,7 +44,7 @@ export const RecoverSection = ({ collections }: RecoverSectionProps): ReactEleme
     showOverlay(
       <Dialog
         title="Continue without the damaged records?"
-        message={`The damaged records are removed for good, and damaged settings go back to their defaults.${storedUnitSystem ? '' : '\n\nWhich units were you using?'}`}
+        message={`The damaged records are removed for good, so export first if you may need them. Damaged settings go back to their defaults.${storedUnitSystem ? '' : '\n\nWhich units were you using?'}`}
         actions={(storedUnitSystem ? [storedUnitSystem] : UNIT_SYSTEMS).map((unitSystem) => ({
           label: storedUnitSystem
             ? 'Continue'

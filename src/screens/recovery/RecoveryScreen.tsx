@@ -13,8 +13,7 @@ import { RecoverSection } from './RecoverSection';
 const TEXTS: Record<LoadFailure['status'], { title: string; message: string }> = {
   damaged: {
     title: 'Some data cannot be read',
-    message:
-      'Nothing has been overwritten. Export a copy as it is stored, then choose how to go on.',
+    message: 'Nothing has been overwritten. Export a copy as it is stored before you go on.',
   },
   newerVersion: {
     title: 'Your data is from a newer version',
@@ -40,8 +39,8 @@ export const RecoveryScreen = ({ failure }: RecoveryScreenProps): ReactElement =
           <ActionRow label="Try again" icon="reset" onPress={() => loadData()} />
         </FormSection>
       )}
-      <DataSection exportLabel={isUnavailable ? undefined : 'Export data as stored'} />
       {failure.status === 'damaged' && <RecoverSection collections={failure.collections} />}
+      <DataSection exportLabel={isUnavailable ? undefined : 'Export data as stored'} />
     </ProblemPage>
   );
 };

@@ -34,7 +34,7 @@ export const CurrencySheet = (): ReactElement => {
     <Sheet title="Currency" isFullHeight>
       <View className="flex-1 gap-2 px-4 pb-4">
         <View className="flex-row">
-          <SearchField label="Search by code, name or country" query={query} onChange={setQuery} />
+          <SearchField label="Search currencies" query={query} onChange={setQuery} />
         </View>
         <AppText variant="caption" color="textSecondary" className="px-1">
           Amounts are relabelled, not converted.

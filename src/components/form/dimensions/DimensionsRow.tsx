@@ -48,16 +48,17 @@ export const DimensionsRow = ({
 
   return (
     <View className="pb-1 pt-2">
-      <View className="flex-row items-end gap-2 px-4 pb-2">
+      <View className="flex-row flex-wrap items-end gap-2 px-4 pb-2">
         {SIDES.map((side) => (
-          <View key={side} className="flex-1 gap-1">
+          <View key={side} className="min-w-[30%] max-w-full grow gap-1">
             <AppText aria-hidden variant="caption" color="textSecondary">
               {SIDE_LABELS[side]}, {unit}
             </AppText>
             <NumberInput
               aria-label={SIDE_LABELS[side]}
               binding={{ ...bindings[side], onFocus: () => setActiveSide(side) }}
-              className={`rounded-xl border bg-fill px-2 text-center ${getBorderClass(side)}`}
+              alignment="center"
+              className={`rounded-xl border bg-fill ${getBorderClass(side)}`}
             />
           </View>
         ))}

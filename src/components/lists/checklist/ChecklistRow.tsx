@@ -5,8 +5,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { CircleToggle } from '@/components/form/CircleToggle';
 import { DraftInput } from '@/components/form/DraftInput';
-import { FieldMessage } from '@/components/form/FieldMessage';
-import { getLengthHint } from '@/components/form/getLengthHint';
+import { TextMessage } from '@/components/form/TextMessage';
 import { useLiveField } from '@/hooks/useLiveField';
 import { TEXT_FIELDS } from '@/lib/fields/textFields';
 
@@ -33,8 +32,6 @@ export const ChecklistRow = ({
 }: ChecklistRowProps): ReactElement => {
   const binding = useLiveField(labelField, label, onRename);
 
-  const { draft, error } = binding;
-
   return (
     <View className="min-h-row flex-row items-center">
       {isDone !== undefined && (
@@ -59,10 +56,7 @@ export const ChecklistRow = ({
           color={isDone ? 'textSecondary' : 'textPrimary'}
           className="px-0 py-3"
         />
-        <FieldMessage
-          error={error}
-          hint={draft.source ? undefined : getLengthHint(draft.text, labelField.maxLength)}
-        />
+        <TextMessage draft={binding.draft} error={binding.error} maxLength={labelField.maxLength} />
       </View>
       {!isReadOnly && <IconButton icon="delete" label={`Delete ${label}`} onPress={onDelete} />}
     </View>

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppTextInput } from '@/components/form/AppTextInput';
-import { FieldMessage } from '@/components/form/FieldMessage';
-import { getLengthHint } from '@/components/form/getLengthHint';
+import { TextMessage } from '@/components/form/TextMessage';
 import { Icon } from '@/components/text/Icon';
 import { TEXT_FIELDS } from '@/lib/fields/textFields';
 
@@ -43,9 +42,10 @@ export const NewChecklistRow = ({ onAdd }: NewChecklistRowProps): ReactElement =
           onBlur={handleAdd}
         />
       </View>
-      <FieldMessage
+      <TextMessage
+        draft={{ text }}
         error={result.ok || text.trim() === '' ? undefined : result.message}
-        hint={getLengthHint(text, labelField.maxLength)}
+        maxLength={labelField.maxLength}
       />
     </View>
   );

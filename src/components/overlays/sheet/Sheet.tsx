@@ -112,7 +112,8 @@ export const Sheet = ({
           <BottomSheetView>
             <View
               style={{
-                [isFullHeight ? 'height' : 'maxHeight']: maxBodyHeight,
+                height: isFullHeight ? maxBodyHeight : undefined,
+                maxHeight: maxBodyHeight,
                 paddingBottom: layout.bottomPadding,
               }}
             >

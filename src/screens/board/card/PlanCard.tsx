@@ -51,7 +51,8 @@ export const PlanCard = memo(function PlanCard({
           </AppText>
         </View>
         <View className="flex-row items-center gap-2">
-          <ProgressBar percentage={evaluation.fitPct ?? 0} color={fitColor} />
+          {/* The key keeps a recycled card from easing out of the previous plan's fit. */}
+          <ProgressBar key={plan.id} percentage={evaluation.fitPct ?? 0} color={fitColor} />
           <AppText variant="label" color={fitColor} numberOfLines={1} className="shrink">
             {facts.fit}
           </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
@@ -13,7 +13,14 @@ import { describeLane } from '@/screens/board/describeLane';
 type LaneStripProps = { board: Board; activeLane?: Lane; onSelect: (lane: Lane) => void };
 
 export const LaneStrip = ({ board, activeLane, onSelect }: LaneStripProps): ReactElement => (
-  <View role="tablist" className="flex-row flex-wrap px-4 pt-2.5">
+  <ScrollView
+    horizontal
+    role="tablist"
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    className="shrink-0 grow-0"
+    contentContainerClassName="grow px-4 pt-2.5"
+  >
     {LANES.map((lane) => {
       const isActive = lane === activeLane;
 
@@ -35,5 +42,5 @@ export const LaneStrip = ({ board, activeLane, onSelect }: LaneStripProps): Reac
         </Touchable>
       );
     })}
-  </View>
+  </ScrollView>
 );

@@ -19,7 +19,7 @@ import { BoxOptions } from './BoxOptions';
 type BoxPickerSheetProps = { planId: string };
 
 const describeContents = (unitCount: number): string => {
-  if (unitCount === 0) return 'Add items to compare the fit';
+  if (unitCount === 0) return 'No items to fit yet';
 
   return unitCount === 1 ? 'For this item' : `For these ${unitCount} items`;
 };

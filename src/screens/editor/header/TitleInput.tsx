@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { DraftInput } from '@/components/form/DraftInput';
-import { FieldMessage } from '@/components/form/FieldMessage';
-import { getLengthHint } from '@/components/form/getLengthHint';
+import { TextMessage } from '@/components/form/TextMessage';
 import type { PackPlan } from '@/domain/records/types';
 import { TEXT_FIELDS } from '@/lib/fields/textFields';
 import { usePlanField } from '@/screens/editor/usePlanField';
@@ -39,10 +38,7 @@ export const TitleInput = ({ plan, isNew }: TitleInputProps): ReactElement => {
         }}
         onPressIn={() => setIsSelected(false)}
       />
-      <FieldMessage
-        error={error}
-        hint={draft.source ? undefined : getLengthHint(draft.text, titleField.maxLength)}
-      />
+      <TextMessage draft={draft} error={error} maxLength={titleField.maxLength} />
     </>
   );
 };

@@ -1,4 +1,3 @@
-import { BLANK_VALUE } from '@/lib/format/labels';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -16,6 +15,7 @@ import type { ItemValues } from '@/domain/plans/rowOperations';
 import type { PackItem } from '@/domain/records/types';
 import { useFormField } from '@/hooks/useFormField';
 import { TEXT_FIELDS } from '@/lib/fields/textFields';
+import { BLANK_VALUE } from '@/lib/format/labels';
 import { SizeRow } from '@/screens/shared/SizeRow';
 
 import { createItemDrafts, type ItemDrafts } from './itemForm';

@@ -14,6 +14,7 @@ import { itemOperations } from '@/domain/plans/rowOperations';
 import type { PackItem } from '@/domain/records/types';
 import { useLiveField } from '@/hooks/useLiveField';
 import { useShowOverlay } from '@/hooks/useOverlay';
+import { keepUnitsTogether } from '@/lib/format/keepUnitsTogether';
 
 import { ItemSheet } from './ItemSheet';
 
@@ -52,7 +53,7 @@ export const ItemRow = memo(function ItemRow({
               {item.fragile && <Icon name="fragile" size={17} color="orange" />}
             </View>
             <AppText variant="caption" color="textSecondary">
-              {details}
+              {keepUnitsTogether(details)}
             </AppText>
           </View>
         </Touchable>

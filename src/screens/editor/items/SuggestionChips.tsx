@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ChipButton } from '@/components/buttons/ChipButton';
 import type { ItemSuggestion } from '@/domain/plans/itemSuggestions';
@@ -27,14 +27,15 @@ export const SuggestionChips = ({
     contentContainerClassName="gap-1.5 px-4"
   >
     {suggestions.slice(0, MAX_CHIP_COUNT).map(({ item }) => (
-      <ChipButton
-        key={item.id}
-        aria-label={`${verb} ${item.name}`}
-        label={item.name}
-        icon={verb === 'Add' ? 'add' : undefined}
-        color="accent"
-        onPress={() => onSelect(item)}
-      />
+      <View key={item.id} className="max-w-72">
+        <ChipButton
+          aria-label={`${verb} ${item.name}`}
+          label={item.name}
+          icon={verb === 'Add' ? 'add' : undefined}
+          color="accent"
+          onPress={() => onSelect(item)}
+        />
+      </View>
     ))}
   </ScrollView>
 );

@@ -32,13 +32,12 @@ export const FitSummary = ({ view, arrangement }: FitSummaryProps): ReactElement
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
-      <View className="min-w-[120px] flex-1 items-start gap-1">
+      <View className="min-w-[42%] max-w-full items-start gap-1">
         <AppText variant="subtitle" color="textSecondary" numberOfLines={2} className="max-w-full">
           {box ? `Fit in ${getBoxName(box)}` : 'Fit'}
         </AppText>
         <AppText
           variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'figure'}
-          maxFontSizeMultiplier={1.2}
           className="max-w-full"
         >
           {figure}
@@ -56,7 +55,7 @@ export const FitSummary = ({ view, arrangement }: FitSummaryProps): ReactElement
           </AppText>
         </View>
       </View>
-      <View className={`flex-1 ${box ? '' : 'opacity-30'}`}>
+      <View className={`min-w-28 flex-1 ${box ? '' : 'opacity-30'}`}>
         <ArrangementDiagram
           box={box ?? PLACEHOLDER_BOX}
           blocks={arrangement?.blocks ?? NO_BLOCKS}
