@@ -33,10 +33,8 @@ for (const [name, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }))
     await packer.tap('Save');
     await expect(page.getByText('All 6 items fit together')).toBeVisible();
 
-    await packer.tapNextAction('Add a destination note');
-    await packer.typeInto('Destination note', 'Leeds');
-    await packer.tapNextAction('Enter a postage estimate');
-    await packer.typeInto('Estimate', '9.5');
+    await packer.enterDestination();
+    await packer.enterEstimate();
     await packer.tickChecklist();
     await packer.handOff();
 

@@ -8,10 +8,8 @@ test('hands off a repeat order in at most 12 taps', async ({ page, packer }) => 
   await packer.tap('Menu for Mug set, order 1042');
   await packer.tap('Repeat for a new order');
   await packer.typeInto('Title', 'Mug set, order 1043');
-  await packer.tapNextAction('Add a destination note');
-  await packer.typeInto('Destination note', 'Leeds');
-  await packer.tapNextAction('Enter a postage estimate');
-  await packer.typeInto('Estimate', '9.5');
+  await packer.enterDestination();
+  await packer.enterEstimate();
   await packer.tickChecklist();
   await packer.handOff();
 
@@ -29,12 +27,10 @@ test('hands off a new order of two suggested products in at most 20 taps', async
   await packer.tap('Add Cereal bowl');
   await packer.tapNextAction('Choose a box');
   await packer.tap(/Best fit/, 'radio');
-  await packer.tapNextAction('Add a destination note');
-  await packer.typeInto('Destination note', 'Leeds');
+  await packer.enterDestination();
   await packer.tapNextAction('Add pack notes for fragile items');
   await packer.typeInto('Pack notes', 'Wrap twice');
-  await packer.tapNextAction('Enter a postage estimate');
-  await packer.typeInto('Estimate', '8.4');
+  await packer.enterEstimate();
   await packer.tickChecklist();
   await packer.handOff();
 

@@ -32,6 +32,14 @@ const createPacker = (page) => {
       await page.keyboard.type(text);
     },
     tapNextAction: (label) => packer.tap(new RegExp(`^Next action: ${label},`)),
+    enterDestination: async () => {
+      await packer.tapNextAction('Add a destination note');
+      await packer.typeInto('Destination note', 'Leeds');
+    },
+    enterEstimate: async () => {
+      await packer.tapNextAction('Enter a postage estimate');
+      await packer.typeInto('Estimate', '9.5');
+    },
     tickChecklist: async () => {
       await packer.tapNextAction('Tick remaining 3 checklist items');
       for (const label of ['Items counted', 'Items wrapped and cushioned', 'Address checked']) {
