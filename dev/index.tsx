@@ -6,7 +6,7 @@ import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 
-import { preventClippedScroll } from './preventClippedScroll';
+import { emulateNativeFocus } from './emulateNativeFocus';
 import { createScenarioServices } from './scenarios';
 
 const services = createScenarioServices(new URLSearchParams(location.search));
@@ -15,5 +15,5 @@ const Preview = (): ReactElement => <App services={services} />;
 
 // Hides inactive screens, as on a device.
 enableScreens();
-preventClippedScroll();
+emulateNativeFocus();
 registerRootComponent(Preview);

@@ -24,3 +24,8 @@ div[style*='display: none'],
 div[style*='display: none'] * {
   visibility: hidden !important;
 }
+
+/* A device does not adjust the scroll offset when content above the viewport changes height. */
+* {
+  overflow-anchor: none;
+}

@@ -22,7 +22,7 @@ type AppProps = { services: DeviceServices };
 export const App = ({ services }: AppProps): ReactElement | null => {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
-  // If a font fails to load, the system font takes its place.
+  // If a font fails to load, the system font is the fallback.
   const isReady = areFontsLoaded || fontError !== null;
 
   useEffect(() => {

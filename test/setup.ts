@@ -2,9 +2,13 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
 
+import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The preset's mock lacks this method of the real input.
+TextInput.prototype.setSelection = jest.fn();
 
 jest.mock('../global.css', () => ({}));
 jest.mock('react-native-keyboard-controller', () =>

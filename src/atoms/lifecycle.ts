@@ -12,7 +12,7 @@ import { DATA_KEYS } from '@/storage/storageKeys';
 import { appDataAtom } from './appData';
 import { commitAtom, dataWriterAtom, hasSaveErrorAtom, updateDataAtom } from './commit';
 import { createOperationContext, servicesAtom } from './services';
-import { showToastAtom, toastsAtom } from './toasts';
+import { dismissUndoToastsAtom, showToastAtom, toastsAtom } from './toasts';
 
 export const loadFailureAtom = atom<LoadFailure | null>(null);
 
@@ -77,7 +77,7 @@ export const eraseDataAtom = atom(null, (get, set): boolean => {
 
 export const changeUnitSystemAtom = atom(null, (_get, set, unitSystem: UnitSystem) => {
   // An Undo toast holds a record in the old units.
-  set(toastsAtom, []);
+  set(dismissUndoToastsAtom);
   set(commitAtom);
   set(updateDataAtom, (data) => convertUnitSystem(data, unitSystem));
 });

@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { findPlanView } from '@/domain/board/boardQueries';
 import type { PlanView } from '@/domain/board/types';
 import { getMoveRefusal, movePlan } from '@/domain/plans/laneRules';
-import { type CopyMode, copyPlan, createPlan } from '@/domain/plans/planOperations';
+import { type CopyMode, copyPlan, createPlan, deletePlan } from '@/domain/plans/planOperations';
 import type { Lane } from '@/domain/records/types';
 import { formatPacket } from '@/lib/format/formatPacket';
 
@@ -11,7 +11,7 @@ import { formatterAtom } from './appData';
 import { boardAtom } from './board';
 import { commitAtom, updateDataAtom } from './commit';
 import { servicesAtom } from './services';
-import { showToastAtom } from './toasts';
+import { dismissUndoToastsAtom, showToastAtom } from './toasts';
 
 /** Returns the id of the new plan. */
 export const createPlanAtom = atom(null, (get, set): string => {
@@ -29,6 +29,11 @@ export const copyPlanAtom = atom(null, (get, set, sourceId: string, mode: CopyMo
   return planId;
 });
 
+export const deletePlanAtom = atom(null, (_get, set, planId: string) => {
+  set(dismissUndoToastsAtom);
+  set(updateDataAtom, (data) => deletePlan(data, planId));
+});
+
 /** Flushes the pending save, whose lane fallback can move the plan, and returns the plan's view. */
 const flushPlanAtom = atom(null, (get, set, planId: string): PlanView | undefined => {
   set(commitAtom);
@@ -40,6 +45,7 @@ export const movePlanAtom = atom(null, (get, set, planId: string, lane: Lane) =>
   const view = set(flushPlanAtom, planId);
   if (!view || getMoveRefusal(view, lane)) return;
 
+  if (lane === 'handedOff') set(dismissUndoToastsAtom);
   set(updateDataAtom, (data, context) => movePlan(data, view, lane, context));
   get(servicesAtom).haptics.playLightImpact();
 });

@@ -22,3 +22,8 @@ export const showToastAtom = atom(null, (get, set, content: ToastContent) => {
 export const dismissToastAtom = atom(null, (_get, set, id: number) => {
   set(toastsAtom, (toasts) => toasts.filter((toast) => toast.id !== id));
 });
+
+/** For a change after which a deleted record could not be restored. */
+export const dismissUndoToastsAtom = atom(null, (_get, set) => {
+  set(toastsAtom, (toasts) => toasts.filter((toast) => toast.onUndo === undefined));
+});

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 type ExclusiveTask<Name> = {
-  runningName: Name | null;
+  runningTaskName: Name | null;
 
   /** Does nothing while another task runs. `task` handles its own errors. */
   runTask: (name: Name, task: () => Promise<unknown>) => void;
@@ -11,18 +11,18 @@ export const useExclusiveTask = <Name extends string>(): ExclusiveTask<Name> => 
   // A second tap can arrive before the next render, so the guard cannot be state.
   const isRunningRef = useRef(false);
 
-  const [runningName, setRunningName] = useState<Name | null>(null);
+  const [runningTaskName, setRunningTaskName] = useState<Name | null>(null);
 
   const runTask = (name: Name, task: () => Promise<unknown>): void => {
     if (isRunningRef.current) return;
 
     isRunningRef.current = true;
-    setRunningName(name);
+    setRunningTaskName(name);
     void task().finally(() => {
       isRunningRef.current = false;
-      setRunningName(null);
+      setRunningTaskName(null);
     });
   };
 
-  return { runningName, runTask };
+  return { runningTaskName, runTask };
 };

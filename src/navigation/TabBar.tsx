@@ -10,6 +10,7 @@ import { Icon } from '@/components/text/Icon';
 import { useColorTokens } from '@/hooks/useColorTokens';
 import { useFloatingBarLayout } from '@/hooks/useFloatingBarLayout';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { TAB_ROLE } from '@/lib/constants/accessibility';
 import { applyOpacity } from '@/lib/constants/colors';
 import { FLOATING_BAR_HEIGHT } from '@/lib/constants/layout';
 import { POINTER_EVENTS } from '@/lib/constants/pointerEvents';
@@ -51,7 +52,7 @@ export const TabBar = ({ state, navigation }: BottomTabBarProps): ReactElement |
             return (
               <Touchable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={name}
                 aria-selected={isSelected}
                 className="min-h-14 min-w-[88px] items-center justify-center gap-0.5 rounded-full px-2"

@@ -1,7 +1,9 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
+import { showPlanningLaneAtom } from '@/atoms/boardControls';
 import type { OpenPlan } from '@/lib/types/OpenPlan';
 
 import type { TabParams } from './routes';
@@ -10,11 +12,14 @@ import type { TabParams } from './routes';
 export const useOpenPlan = (): OpenPlan => {
   const navigation = useNavigation<NavigationProp<TabParams>>();
 
+  const showPlanningLane = useSetAtom(showPlanningLaneAtom);
+
   return useCallback(
     (planId, { isNew } = { isNew: false }) => {
       Keyboard.dismiss();
+      if (isNew) showPlanningLane();
       navigation.navigate('Plans', { screen: 'Editor', params: { planId, isNew }, pop: true });
     },
-    [navigation],
+    [navigation, showPlanningLane],
   );
 };

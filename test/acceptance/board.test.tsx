@@ -11,6 +11,8 @@ import {
 import { buildAppData, buildItem, buildPlan } from '@test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/lib/constants/accessibility';
+
 const buildShop = () =>
   buildAppData({
     plans: [
@@ -61,8 +63,8 @@ it('makes the lane counts follow a search', async () => {
   typeText('Search by title', 'CREME');
   await advanceTime(100);
 
-  expect(screen.getByRole('tab', { name: 'Planning, 0 plans' })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Handed off, 1 plan' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Planning, 0 plans' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Handed off, 1 plan' })).toBeOnTheScreen();
 });
 
 it('says when no title matches', async () => {

@@ -64,6 +64,17 @@ describe('checklist of a plan', () => {
     expectText('0 of 1 ready');
   });
 
+  it('withdraws Undo when the plan is handed off', async () => {
+    const checklist = [buildChecklistItem({ done: true })];
+    await openChecklist({ checklist, plans: [buildPlan({ lane: 'packed' })] });
+    await press('Delete Items counted');
+    await press('Close');
+
+    await press(/^Next action/);
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   it('cannot be ticked once the plan is handed off', async () => {
     await openChecklist({ plans: [buildPlan({ lane: 'handedOff' })] });
 

@@ -1,9 +1,11 @@
 import {
   advanceTime,
   closePlan,
+  expectFocus,
   expectLabel,
   expectNoText,
   expectText,
+  fillForm,
   launchOnPlan,
   press,
   pressNextAction,
@@ -12,8 +14,7 @@ import {
   waitForSave,
 } from '@test/appDriver';
 import { buildAppData, buildChecklistItem, buildItem, buildPlan } from '@test/builders';
-import { screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const launchWithPlan = (overrides) => launchOnPlan(buildAppData({ plans: [buildPlan(overrides)] }));
 const readPlan = (services) => readStored(services, 'plans')[0];
@@ -68,6 +69,16 @@ describe('fields', () => {
     expect(readPlan(services).fillerWeight).toBe(0.85);
   });
 
+  it('converts a typed weight once its input has been left', async () => {
+    await launchWithPlan({});
+    await press('g', 'radio');
+    fillForm({ 'Filler weight': '850' });
+
+    await press('kg', 'radio');
+
+    expect(screen.getByLabelText('Filler weight')).toHaveDisplayValue('0.85');
+  });
+
   it('shows a stored weight in grams without changing it', async () => {
     await launchWithPlan({ fillerWeight: 0.1 });
 
@@ -110,7 +121,7 @@ describe('action bar', () => {
 
     await pressNextAction();
 
-    expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe(label);
+    expectFocus(label);
   });
 
   it('copies the packet as it reads once handed off, then hands off', async () => {
@@ -120,6 +131,25 @@ describe('action bar', () => {
 
     expect(services.clipboard.text).toContain('Lane: Handed off');
     expect(readPlan(services).lane).toBe('handedOff');
+  });
+
+  it('moves one lane on a double tap', async () => {
+    await launchWithPlan({});
+
+    fireEvent.press(screen.getByLabelText(/^Next action/));
+    await pressNextAction();
+
+    expectLabel('Lane: Ready');
+  });
+
+  it('leads to an invalid input instead of handing off', async () => {
+    await launchWithPlan({ lane: 'packed' });
+    typeText('Estimate', '9.5x');
+
+    await press(/^Next action: Correct the entry in red/);
+
+    expectFocus('Estimate');
+    expectLabel('Lane: Packed');
   });
 
   it('leaves the plan Packed when the copy fails', async () => {

@@ -12,6 +12,7 @@ import { buildAppData, buildChecklistItem, buildItem } from '@test/builders';
 import { createFakeStorage } from '@test/fakes';
 
 import { serializeBackup } from '@/domain/backup/serializeBackup';
+import { TAB_ROLE } from '@/lib/constants/accessibility';
 
 const BANNER = 'Could not save, changes kept in memory';
 
@@ -117,7 +118,7 @@ describe('a render error', () => {
         throw new Error('appVersion is unavailable.');
       },
     });
-    await press('Settings', 'tab');
+    await press('Settings', TAB_ROLE);
 
     return services;
   };

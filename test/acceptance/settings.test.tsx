@@ -67,7 +67,7 @@ describe('thresholds', () => {
     typeText('Void risk below', '96');
     await waitForSave();
 
-    expectText('The tight threshold must be above the void threshold');
+    expectText('“Tight above” must be higher than “Void risk below”');
     expect(readStored(services, 'settings')).toMatchObject({
       voidThreshold: 60,
       tightThreshold: 95,

@@ -20,7 +20,7 @@ export const RoundButton = ({
   isPrimary = false,
   ...touchableProps
 }: RoundButtonProps): ReactElement =>
-  isPrimary && !touchableProps.disabled ? (
+  isPrimary ? (
     <Touchable aria-label={label} {...touchableProps}>
       <RoundIcon icon={icon} color="accent" />
     </Touchable>

@@ -1,15 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/text/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type FieldMessageProps = { error: string | undefined; hint?: string };
 
 /** The line under an input: its error, or else its hint. */
 export const FieldMessage = ({ error, hint }: FieldMessageProps): ReactElement | null => {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   if (!error && !hint) return null;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/text/AppText';
+import { useInputRef } from '@/hooks/useInputRef';
 
 import type { DraftInputProps } from './DraftInput';
 import { FieldRow } from './FieldRow';
@@ -16,12 +17,17 @@ export const NumberRow = <Value,>({
   label,
   unit,
   hint,
+  binding,
   ...inputProps
-}: NumberRowProps<Value>): ReactElement => (
-  <FieldRow label={label} error={inputProps.binding.error} hint={hint}>
-    <NumberInput aria-label={label} className="grow" {...inputProps} />
-    <AppText variant="subtitle" color="textSecondary">
-      {unit}
-    </AppText>
-  </FieldRow>
-);
+}: NumberRowProps<Value>): ReactElement => {
+  const inputRef = useInputRef(binding.inputRef);
+
+  return (
+    <FieldRow label={label} error={binding.error} hint={hint} inputRef={inputRef}>
+      <NumberInput aria-label={label} binding={{ ...binding, inputRef }} {...inputProps} />
+      <AppText variant="subtitle" color="textSecondary">
+        {unit}
+      </AppText>
+    </FieldRow>
+  );
+};

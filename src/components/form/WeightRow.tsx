@@ -2,6 +2,8 @@ import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
+import { useInputRef } from '@/hooks/useInputRef';
+import { parseDraft } from '@/lib/fields/draft';
 import type { WeightField, WeightText } from '@/lib/fields/weightField';
 import type { FieldBinding } from '@/lib/types/FieldBinding';
 
@@ -30,21 +32,28 @@ export const WeightRow = ({
   placeholder = '0',
   readOnly,
 }: WeightRowProps): ReactElement => {
+  const amountInputRef = useInputRef(binding.inputRef);
   const ouncesInputRef = useRef<TextInput>(null);
 
   const { text } = binding.draft;
+  const inputProps = readOnly
+    ? { placeholder, readOnly }
+    : ({ placeholder, alignment: 'center', isFilled: true } as const);
 
-  // `onBlur` is left out: the draft outlives the focus, so that the unit can change after typing.
+  // Once the input is left, its text stands for a weight, which the switch converts and never changes.
+  const handleBlur = (): void => {
+    const result = parseDraft(field, binding.draft);
+    if (result.ok && !binding.draft.source)
+      binding.onChange({ text, source: { value: result.value } });
+  };
+
   const bindPart = (part: 'amount' | 'ounces'): FieldBinding<number> => ({
     draft: { text: text[part] },
     error: binding.error,
-    inputRef: part === 'amount' ? binding.inputRef : ouncesInputRef,
     onChange: (draft) => binding.onChange({ text: { ...text, [part]: draft.text } }),
     onFocus: binding.onFocus,
-    onNext:
-      part === 'amount' && text.unit === 'lb'
-        ? () => ouncesInputRef.current?.focus()
-        : binding.onNext,
+    onBlur: handleBlur,
+    onNext: binding.onNext,
   });
 
   const renderUnit = (unit: string): ReactElement => (
@@ -54,13 +63,15 @@ export const WeightRow = ({
   );
 
   return (
-    <FieldRow label={label} error={binding.error}>
+    <FieldRow label={label} error={binding.error} inputRef={amountInputRef}>
       <NumberInput
         aria-label={text.unit === 'lb' ? `${label}, pounds` : label}
-        binding={bindPart('amount')}
-        placeholder={placeholder}
-        readOnly={readOnly}
-        className="grow"
+        binding={{
+          ...bindPart('amount'),
+          inputRef: amountInputRef,
+          onNext: text.unit === 'lb' ? () => ouncesInputRef.current?.focus() : binding.onNext,
+        }}
+        {...inputProps}
       />
       {text.unit === 'lb' || readOnly ? (
         renderUnit(text.unit)
@@ -77,9 +88,8 @@ export const WeightRow = ({
         <>
           <NumberInput
             aria-label={`${label}, ounces`}
-            binding={bindPart('ounces')}
-            placeholder={placeholder}
-            readOnly={readOnly}
+            binding={{ ...bindPart('ounces'), inputRef: ouncesInputRef }}
+            {...inputProps}
           />
           {renderUnit('oz')}
         </>

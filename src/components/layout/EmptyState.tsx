@@ -4,23 +4,23 @@ import { useWindowDimensions, View } from 'react-native';
 import { BoxThumbnail } from '@/components/diagram/BoxThumbnail';
 import { AppText } from '@/components/text/AppText';
 
-const PICTURED_BOX = { l: 30, w: 24, h: 19 };
-const MAX_PICTURE_SIZE = 140;
-const MIN_PICTURE_WINDOW_HEIGHT = 500;
+const ILLUSTRATION_BOX = { l: 30, w: 24, h: 19 };
+const ILLUSTRATION_SIZE = 140;
+const MIN_ILLUSTRATION_WINDOW_HEIGHT = 500;
 
 type EmptyStateProps = { title: string; message: string; children?: ReactNode };
 
 export const EmptyState = ({ title, message, children }: EmptyStateProps): ReactElement => {
   const { height } = useWindowDimensions();
 
-  const hasPicture = height >= MIN_PICTURE_WINDOW_HEIGHT;
+  const hasIllustration = height >= MIN_ILLUSTRATION_WINDOW_HEIGHT;
 
   return (
     <View
       className="max-w-sm items-center gap-1.5 self-center px-4"
-      style={{ paddingTop: hasPicture ? (height - MIN_PICTURE_WINDOW_HEIGHT) / 4 : 0 }}
+      style={{ paddingTop: hasIllustration ? (height - MIN_ILLUSTRATION_WINDOW_HEIGHT) / 4 : 0 }}
     >
-      {hasPicture && <BoxThumbnail box={PICTURED_BOX} size={MAX_PICTURE_SIZE} />}
+      {hasIllustration && <BoxThumbnail box={ILLUSTRATION_BOX} size={ILLUSTRATION_SIZE} />}
       <AppText role="heading" variant="heading" className="mt-3 text-center">
         {title}
       </AppText>

@@ -9,7 +9,7 @@ const KEYBOARD_GAP = 8;
 
 type FloatingBarProps = { children: ReactNode };
 
-/** Floats at the bottom of the page, and above the keyboard where there is room. */
+/** Floats at the bottom of the page, and above the keyboard if the window is tall enough. */
 export const FloatingBar = ({ children }: FloatingBarProps): ReactElement => {
   const { barOffset, isAboveKeyboard } = useFloatingBarLayout();
 

@@ -3,7 +3,7 @@ import { type HostInstance, View } from 'react-native';
 
 import { InputFocusContext } from '@/providers/InputFocusContext';
 
-// Room under the input for its message, or for the fraction keys.
+// The height under the input for its message, or for the fraction keys.
 const MESSAGE_CLEARANCE = 72;
 
 type FocusViewportProps = { onScrollBy: (distance: number) => void; children: ReactNode };
@@ -13,7 +13,7 @@ export const FocusViewport = ({ onScrollBy, children }: FocusViewportProps): Rea
   const viewportRef = useRef<View>(null);
   const inputRef = useRef<HostInstance | null>(null);
 
-  const revealInput = (): void => {
+  const scrollInputIntoView = (): void => {
     viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
       inputRef.current?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
         const overflow = inputTop + inputHeight + MESSAGE_CLEARANCE - viewportTop - viewportHeight;
@@ -27,10 +27,15 @@ export const FocusViewport = ({ onScrollBy, children }: FocusViewportProps): Rea
     <InputFocusContext
       value={(input) => {
         inputRef.current = input;
-        revealInput();
+        scrollInputIntoView();
       }}
     >
-      <View ref={viewportRef} collapsable={false} className="shrink grow" onLayout={revealInput}>
+      <View
+        ref={viewportRef}
+        collapsable={false}
+        className="shrink grow"
+        onLayout={scrollInputIntoView}
+      >
         {children}
       </View>
     </InputFocusContext>

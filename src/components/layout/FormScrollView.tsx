@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { useFloatingBarLayout } from '@/hooks/useFloatingBarLayout';
 import type { ScrollHandler } from '@/hooks/useScrollOffset';
@@ -8,15 +11,24 @@ import { HEADER_FADE_HEIGHT, ROW_HEIGHT } from '@/lib/constants/layout';
 
 import { FadingViewport } from './FadingViewport';
 
-type FormScrollViewProps = { onScroll?: ScrollHandler; children: ReactNode };
+type FormScrollViewProps = {
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  onScroll?: ScrollHandler;
+  children: ReactNode;
+};
 
 /** The body of a page. Keeps the focused input and its message above the keyboard and the bar. */
-export const FormScrollView = ({ onScroll, children }: FormScrollViewProps): ReactElement => {
+export const FormScrollView = ({
+  scrollViewRef,
+  onScroll,
+  children,
+}: FormScrollViewProps): ReactElement => {
   const { barClearance, contentPadding, isAboveKeyboard } = useFloatingBarLayout();
 
   return (
     <FadingViewport>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={(isAboveKeyboard ? barClearance : 0) + ROW_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -8,7 +8,7 @@ import type { ColorName } from '@/lib/constants/colors';
 
 type ProgressBarProps = { percentage: number; color: ColorName; trackColor?: ColorName };
 
-/** Decorative: the same value stands beside it as text. */
+/** Decorative: the same value is rendered beside it as text. */
 export const ProgressBar = ({
   percentage,
   color,

@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, type Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useRef } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { Separator } from '@/components/layout/Separator';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
@@ -12,8 +13,9 @@ import { DragHandle } from './DragHandle';
 // `onDragEnd` waits for this spring, which takes seconds to rest with Reanimated's default threshold.
 const DROP_ANIMATION = { damping: 30, stiffness: 400, mass: 0.5, energyThreshold: 1e-3 };
 
-// Lets the list scroll, and lets a tap through, before a drag starts.
-const ACTIVATION_DISTANCE = 8;
+// The drag gesture covers only the column of handles, so that a swipe elsewhere scrolls the list.
+const HANDLE_COLUMN = { right: 0, width: 64 };
+const ACTIVATION_DISTANCE = 4;
 
 type SortableListProps<Row> = {
   listRef?: Ref<FlatList<Row>>;
@@ -27,6 +29,7 @@ type SortableListProps<Row> = {
 
   /** Without it, the rows have no handle. */
   onReorder?: (rows: Row[]) => void;
+  onContentSizeChange?: (width: number, height: number) => void;
   onScrollOffsetChange: (offset: number) => void;
 };
 
@@ -39,9 +42,12 @@ export const SortableList = <Row extends { id: string }>({
   footer,
   contentStyle,
   onReorder,
+  onContentSizeChange,
   onScrollOffsetChange,
 }: SortableListProps<Row>): ReactElement => {
   const { haptics } = useDeviceServices();
+
+  const dragOffsetRef = useRef<SharedValue<number>>(null);
 
   const handleMove = (fromIndex: number, toIndex: number): void => {
     if (fromIndex === toIndex) return;
@@ -68,7 +74,11 @@ export const SortableList = <Row extends { id: string }>({
           {onReorder && (
             <DragHandle
               label={getLabel(item)}
-              onDragStart={drag}
+              onDragStart={() => {
+                // The list keeps the offset of a swipe that dragged no row, and would start from it.
+                dragOffsetRef.current?.set(0);
+                drag();
+              }}
               onMoveUp={index > 0 ? () => handleMove(index, index - 1) : undefined}
               onMoveDown={isLast ? undefined : () => handleMove(index, index + 1)}
             />
@@ -92,6 +102,7 @@ export const SortableList = <Row extends { id: string }>({
           </View>
         )
       }
+      dragHitSlop={HANDLE_COLUMN}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION}
       initialNumToRender={20}
@@ -99,8 +110,12 @@ export const SortableList = <Row extends { id: string }>({
       showsVerticalScrollIndicator={false}
       containerStyle={{ flexGrow: 1, flexShrink: 1 }}
       contentContainerStyle={contentStyle}
+      onAnimValInit={({ touchTranslate }) => {
+        dragOffsetRef.current = touchTranslate;
+      }}
       onDragBegin={haptics.playLightImpact}
       onDragEnd={({ from, to }) => handleMove(from, to)}
+      onContentSizeChange={onContentSizeChange}
       onScrollOffsetChange={onScrollOffsetChange}
     />
   );

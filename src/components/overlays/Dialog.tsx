@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CapsuleButton, type CapsuleButtonProps } from '@/components/buttons/CapsuleButton';
 import { FadeInView } from '@/components/layout/FadeInView';
 import { AppText } from '@/components/text/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOverlayState } from '@/hooks/useOverlay';
 import { POINTER_EVENTS } from '@/lib/constants/pointerEvents';
 
@@ -29,6 +30,7 @@ export const Dialog = ({
 }: DialogProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
   const { isClosing, close } = useOverlayState();
+  useAnnouncement(title);
 
   return (
     <>

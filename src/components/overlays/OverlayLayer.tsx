@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { ANIMATION_DURATION_MS } from '@/lib/constants/layout';
+import { ANIMATION_DURATION_MS, DOUBLE_TAP_INTERVAL_MS } from '@/lib/constants/layout';
 import { POINTER_EVENTS } from '@/lib/constants/pointerEvents';
 import { ColorSchemeProvider } from '@/providers/ColorSchemeProvider';
 import { OverlayStateContext } from '@/providers/overlayContexts';
@@ -23,12 +23,14 @@ export const OverlayLayer = ({
   onRemove,
   children,
 }: OverlayLayerProps): ReactElement => {
+  const [isOpen, setIsOpen] = useState(false);
+
   const state = useMemo(() => ({ isClosing, close: () => onClose(id) }), [id, isClosing, onClose]);
 
   useEffect(() => {
-    if (!isClosing) return undefined;
-
-    const timeout = setTimeout(() => onRemove(id), ANIMATION_DURATION_MS);
+    const timeout = isClosing
+      ? setTimeout(() => onRemove(id), ANIMATION_DURATION_MS)
+      : setTimeout(() => setIsOpen(true), DOUBLE_TAP_INTERVAL_MS);
 
     return () => clearTimeout(timeout);
   }, [id, isClosing, onRemove]);
@@ -38,8 +40,12 @@ export const OverlayLayer = ({
       <View className="absolute inset-0" collapsable={false} aria-hidden={!isTop}>
         <ColorSchemeProvider isElevated>{children}</ColorSchemeProvider>
 
-        {/* Takes the touches during the exit animation, so that a double tap acts once. */}
-        <View className="absolute inset-0" style={!isClosing && POINTER_EVENTS.none} />
+        {/* Takes the touches while the overlay opens and closes, so a double tap confirms nothing. */}
+        <View
+          collapsable={false}
+          className="absolute inset-0"
+          style={isOpen && !isClosing && POINTER_EVENTS.none}
+        />
       </View>
     </OverlayStateContext>
   );

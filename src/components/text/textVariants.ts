@@ -1,5 +1,5 @@
 export const TEXT_VARIANTS = {
-  figure: 'font-black text-[42px] leading-[50px]',
+  display: 'font-black text-[42px] leading-[50px]',
   pageTitle: 'font-black text-[32px] leading-[39px]',
   planTitle: 'font-black text-[28px] leading-[34px]',
   heading: 'font-black text-[22px] leading-[28px]',

@@ -30,7 +30,7 @@ export const ICONS = {
   export: createIcon('square.and.arrow.up', 'upload'),
   forward: createIcon('chevron.right', 'chevron_right'),
   fragile: createIcon('wineglass', 'wine_bar'),
-  handedOff: createIcon('truck.box', 'local_shipping'),
+  handedOff: createIcon('box.truck', 'local_shipping'),
   import: createIcon('square.and.arrow.down', 'download'),
   lock: createIcon('lock', 'lock'),
   more: createIcon('ellipsis', 'more_horiz'),

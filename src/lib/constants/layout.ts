@@ -11,4 +11,5 @@ export const FLOATING_BAR_HEIGHT = 64;
 export const HEADER_FADE_HEIGHT = 12;
 
 export const ANIMATION_DURATION_MS = 220;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 export const MAX_FONT_SCALE = 2;

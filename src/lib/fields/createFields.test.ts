@@ -26,7 +26,7 @@ describe.each([
 });
 
 it.each([
-  ['length', '', 'Required. Enter a number, like 12.5'],
+  ['length', '', 'Cannot be blank'],
   ['length', 'abc', 'Enter a number, like 12.5'],
   ['length', '0', 'Must be more than 0'],
   ['length', '-1', 'Cannot be negative'],
@@ -44,7 +44,7 @@ it.each([
   [
     'thresholds',
     { voidThreshold: '70', tightThreshold: '70' },
-    'The tight threshold must be above the void threshold',
+    '“Tight above” must be higher than “Void risk below”',
   ],
 ])('%s rejects %j with its cause', (fieldName, text, message) => {
   expect(fields[fieldName].parse(text)).toEqual({ ok: false, message });

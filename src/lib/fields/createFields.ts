@@ -92,7 +92,7 @@ export const createFields = (formatter: Formatter): Fields => {
 
         return areThresholdsOrdered(value)
           ? { ok: true, value }
-          : { ok: false, message: 'The tight threshold must be above the void threshold' };
+          : { ok: false, message: '“Tight above” must be higher than “Void risk below”' };
       },
     },
   };

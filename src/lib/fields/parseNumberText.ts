@@ -18,7 +18,7 @@ export const parseNumberText = (
 
   const typedText = text.trim();
   const messages: Record<NumberInputError, string> = {
-    blank: `Required. Enter a number, like ${example}`,
+    blank: 'Cannot be blank',
     notANumber: `Enter a number, like ${example}`,
     negative: 'Cannot be negative',
     tooLarge: `Cannot be more than ${MAX_TYPED_NUMBER}`,

@@ -16,7 +16,7 @@ export type WeightText = { unit: MetricWeightUnit | 'lb'; amount: string; ounces
 export type WeightDraft = Draft<number, WeightText>;
 
 export type WeightField = Field<number, WeightText> & {
-  /** A stored value is shown in `unit`; typed digits stay, and are read in `unit`. */
+  /** A draft with a `source` is shown in `unit`; digits that are still being typed are read in `unit`. */
   changeUnit: (draft: WeightDraft, unit: MetricWeightUnit) => WeightDraft;
 };
 

@@ -28,7 +28,7 @@ export type Formatter = FormatOptions & {
   formatTenths: (value: number | null) => string;
 
   /** At least the currency's minor digits, without its code: "9.50". */
-  formatAmount: (value: number) => string;
+  formatAmount: (value: number | null) => string;
   formatMoney: (value: number | null) => string;
   formatLength: (value: number) => string;
   formatVolume: (value: number | null) => string;

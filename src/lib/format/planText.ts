@@ -50,6 +50,12 @@ export const describeNextAction = (action: NextAction): string => {
   return ACTION_TEXTS[action.kind];
 };
 
+/** The blockers of a handed-off plan can be cleared only after it moves back. */
+export const describePlanAction = ({ plan, evaluation }: PlanView): string =>
+  plan.lane === 'handedOff' && evaluation.blockers.length > 0
+    ? 'Move back to Planning'
+    : describeNextAction(evaluation.nextAction);
+
 export const describeBlockerCount = (count: number): string =>
   count === 0 ? 'No blockers' : formatCount(count, 'blocker');
 

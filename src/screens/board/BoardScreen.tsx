@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtom, useSetAtom } from 'jotai';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { boardControlsAtom, NO_FILTER } from '@/atoms/boardControls';
+import { boardFilterAtom, NO_FILTER } from '@/atoms/boardControls';
 import { createPlanAtom } from '@/atoms/planActions';
 import { CapsuleButton } from '@/components/buttons/CapsuleButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
@@ -17,6 +17,7 @@ import {
   filterBoard,
   isFilterActive,
 } from '@/domain/board/boardQueries';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useScrollOffset } from '@/hooks/useScrollOffset';
 import type { OpenPlan } from '@/lib/types/OpenPlan';
 
@@ -24,7 +25,7 @@ import { BoardContext } from './BoardContext';
 import { BoardFilters } from './BoardFilters';
 import { FilterEmptyState } from './FilterEmptyState';
 import { LaneColumns } from './lanes/LaneColumns';
-import { hasRoomForColumns } from './lanes/laneLayout';
+import { hasWidthForColumns } from './lanes/laneLayout';
 import { LanePager } from './lanes/LanePager';
 import { MatchList } from './lanes/MatchList';
 import { useBoard } from './useBoard';
@@ -41,7 +42,7 @@ export const BoardScreen = ({
   const board = useBoard(useIsFocused());
   const [scrollOffset, handleScroll] = useScrollOffset();
 
-  const [filter, setFilter] = useAtom(useAtomValue(boardControlsAtom).filterAtom);
+  const [filter, setFilter] = useAtom(boardFilterAtom);
   const createPlan = useSetAtom(createPlanAtom);
 
   const matches = useMemo(() => filterBoard(board, filter), [board, filter]);
@@ -58,10 +59,7 @@ export const BoardScreen = ({
       ? 'Nothing to pack'
       : `${planCount - board.handedOff.length} open · ${blockedCount} blocked`;
 
-  const handleNewPlan = (): void => {
-    setFilter(NO_FILTER);
-    onOpenPlan(createPlan(), { isNew: true });
-  };
+  const newPlanProps = useDoubleTapGuard(() => onOpenPlan(createPlan(), { isNew: true }));
 
   const renderBody = (): ReactElement => {
     if (planCount === 0) {
@@ -71,7 +69,7 @@ export const BoardScreen = ({
             title="No pack plans yet"
             message="Plan a parcel to check its fit, weight and postage before you seal the box."
           >
-            <CapsuleButton label="New plan" icon="add" onPress={handleNewPlan} />
+            <CapsuleButton label="New plan" icon="add" onPress={newPlanProps.onPress} />
           </EmptyState>
         </FormScrollView>
       );
@@ -79,7 +77,7 @@ export const BoardScreen = ({
     if (countPlans(matches) === 0) {
       return <FilterEmptyState filter={filter} onClear={() => setFilter(NO_FILTER)} />;
     }
-    if (hasRoomForColumns(width))
+    if (hasWidthForColumns(width))
       return <LaneColumns board={matches} isFiltered={isFilterActive(filter)} />;
     if (isFilterActive(filter)) return <MatchList board={matches} />;
 
@@ -94,7 +92,7 @@ export const BoardScreen = ({
     <Page>
       <PageHeader title="Plans" subtitle={subtitle} scrollOffset={scrollOffset}>
         {hasInlineFilters && <View className="w-3/5 max-w-md">{filters}</View>}
-        <RoundButton icon="add" label="New plan" isPrimary onPress={handleNewPlan} />
+        <RoundButton icon="add" label="New plan" isPrimary {...newPlanProps} />
       </PageHeader>
       {!hasInlineFilters && <View className="px-4 pt-2.5">{filters}</View>}
       <BoardContext value={context}>{renderBody()}</BoardContext>

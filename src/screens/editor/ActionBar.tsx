@@ -5,18 +5,20 @@ import { View } from 'react-native';
 import { formatterAtom } from '@/atoms/appData';
 import { RoundIcon } from '@/components/buttons/RoundIcon';
 import { Touchable } from '@/components/buttons/Touchable';
+import { focusInput } from '@/components/form/focusInput';
 import { FloatingBar } from '@/components/layout/FloatingBar';
 import { GlassSurface } from '@/components/layout/GlassSurface';
 import { AppText } from '@/components/text/AppText';
 import type { PlanView } from '@/domain/board/types';
 import type { NextAction } from '@/domain/evaluation/types';
 import { isBlocked } from '@/domain/plans/laneRules';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { IconName } from '@/lib/constants/icons';
 import { FLOATING_BAR_HEIGHT } from '@/lib/constants/layout';
 import { getFitColor } from '@/lib/constants/statusStyles';
-import { describeBlockerCount, describeNextAction } from '@/lib/format/planText';
+import { describeBlockerCount, describePlanAction } from '@/lib/format/planText';
+import type { InputRef } from '@/providers/InvalidInputsContext';
 
-import { isHandedOff } from './isHandedOff';
 import type { ActionHandler } from './useNextAction';
 
 const ACTION_ICONS: Partial<Record<NextAction['kind'], IconName>> = {
@@ -25,20 +27,29 @@ const ACTION_ICONS: Partial<Record<NextAction['kind'], IconName>> = {
   done: 'check',
 };
 
-export const MOVE_BACK_LABEL = 'Move back to Planning';
+type ActionBarProps = {
+  view: PlanView;
+  invalidInputRef: InputRef | undefined;
+  onAction: ActionHandler;
+};
 
-type ActionBarProps = { view: PlanView; onAction: ActionHandler };
-
-export const ActionBar = ({ view, onAction }: ActionBarProps): ReactElement => {
+export const ActionBar = ({ view, invalidInputRef, onAction }: ActionBarProps): ReactElement => {
   const formatter = useAtomValue(formatterAtom);
 
   const { nextAction, blockers, fitPct, voidState, billableWeight } = view.evaluation;
-  const mustMoveBack = isHandedOff(view.plan) && isBlocked(view);
-  const label = mustMoveBack ? MOVE_BACK_LABEL : describeNextAction(nextAction);
-  const icon = mustMoveBack ? 'undo' : (ACTION_ICONS[nextAction.kind] ?? 'next');
+
+  // An invalid input holds back a lane move, whose record would silently keep the older value.
+  const inputToCorrect = isBlocked(view) ? undefined : invalidInputRef;
+  const canAdvance = !isBlocked(view) && !inputToCorrect;
+  const label = inputToCorrect ? 'Correct the entry in red' : describePlanAction(view);
+  const icon = (canAdvance ? ACTION_ICONS[nextAction.kind] : undefined) ?? 'next';
   const fit = fitPct === null ? '' : `${formatter.formatFit(fitPct)} · `;
   const weight = formatter.formatBillableWeight(billableWeight);
   const blockerCount = describeBlockerCount(blockers.length);
+
+  const pressProps = useDoubleTapGuard(() =>
+    inputToCorrect ? focusInput(inputToCorrect.current) : onAction(nextAction.kind),
+  );
 
   return (
     <FloatingBar>
@@ -46,7 +57,7 @@ export const ActionBar = ({ view, onAction }: ActionBarProps): ReactElement => {
         <Touchable
           aria-label={`Next action: ${label}, ${fit}${weight} · ${blockerCount}`}
           className="min-h-16 flex-row items-center gap-2 py-2 pl-5 pr-2.5"
-          onPress={() => onAction(nextAction.kind)}
+          {...pressProps}
         >
           <View className="flex-1 flex-col-reverse">
             <AppText variant="cardTitle" numberOfLines={2}>
@@ -62,7 +73,7 @@ export const ActionBar = ({ view, onAction }: ActionBarProps): ReactElement => {
               </AppText>
             </AppText>
           </View>
-          <RoundIcon icon={icon} color={isBlocked(view) ? 'accent' : 'green'} />
+          <RoundIcon icon={icon} color={canAdvance ? 'green' : 'accent'} />
         </Touchable>
       </GlassSurface>
     </FloatingBar>

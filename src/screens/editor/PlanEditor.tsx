@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Page } from '@/components/layout/Page';
 import type { PlanView } from '@/domain/board/types';
 import { useScrollOffset } from '@/hooks/useScrollOffset';
 import type { OpenPlan } from '@/lib/types/OpenPlan';
+import { InvalidInputsContext } from '@/providers/InvalidInputsContext';
 import { usePlanMenuEntries } from '@/screens/shared/usePlanMenuEntries';
 
 import { ActionBar } from './ActionBar';
 import { BoxSection } from './box/BoxSection';
+import { EditorScrollView } from './EditorScrollView';
 import { EditorHeader } from './header/EditorHeader';
 import { HandedOffNotice } from './header/HandedOffNotice';
 import { PlanChips } from './header/PlanChips';
@@ -19,6 +20,7 @@ import { ItemsSection } from './items/ItemsSection';
 import { OrderSection } from './order/OrderSection';
 import { PostageSection } from './order/PostageSection';
 import { ResultsPanel } from './results/ResultsPanel';
+import { useInvalidInputs } from './useInvalidInputs';
 import { useNextAction } from './useNextAction';
 
 export type PlanEditorProps = {
@@ -38,6 +40,7 @@ export const PlanEditor = ({
 }: PlanEditorProps): ReactElement => {
   const [scrollOffset, handleScroll] = useScrollOffset();
   const { getLaneEntries, getPlanEntries } = usePlanMenuEntries(view, onOpenPlan);
+  const { firstInvalidInput, registerInvalidInput } = useInvalidInputs();
   const { inputRefs, onAction, onOpenChecklist } = useNextAction(view, onClose);
 
   const { plan, box, items } = view;
@@ -53,25 +56,34 @@ export const PlanEditor = ({
         onOpenChecklist={onOpenChecklist}
         onOpenPacket={onOpenPacket}
       />
-      <FormScrollView onScroll={handleScroll}>
-        <View className="-mb-3 -mt-2">
-          <TitleInput plan={plan} isNew={isNew} />
-          <PlanChips
-            view={view}
-            getLaneEntries={getLaneEntries}
-            onOpenChecklist={onOpenChecklist}
-          />
-        </View>
-        {plan.handedOffAt !== null && (
-          <HandedOffNotice planId={plan.id} handedOffAt={plan.handedOffAt} />
-        )}
-        <ResultsPanel view={view} onAction={onAction} />
-        <ItemsSection planId={plan.id} items={items} isReadOnly={isReadOnly} />
-        <BoxSection plan={plan} box={box} />
-        <PostageSection plan={plan} inputRefs={inputRefs} />
-        <OrderSection plan={plan} inputRefs={inputRefs} />
-      </FormScrollView>
-      <ActionBar view={view} onAction={onAction} />
+      <InvalidInputsContext value={registerInvalidInput}>
+        <EditorScrollView
+          scrollOffset={scrollOffset}
+          onScroll={handleScroll}
+          heading={
+            <>
+              <View className="-mb-3 -mt-2">
+                <TitleInput plan={plan} isNew={isNew} />
+                <PlanChips
+                  view={view}
+                  getLaneEntries={getLaneEntries}
+                  onOpenChecklist={onOpenChecklist}
+                />
+              </View>
+              {plan.handedOffAt !== null && (
+                <HandedOffNotice planId={plan.id} handedOffAt={plan.handedOffAt} />
+              )}
+            </>
+          }
+          results={<ResultsPanel view={view} onAction={onAction} />}
+        >
+          <ItemsSection planId={plan.id} items={items} isReadOnly={isReadOnly} />
+          <BoxSection plan={plan} box={box} />
+          <PostageSection plan={plan} inputRefs={inputRefs} />
+          <OrderSection plan={plan} inputRefs={inputRefs} />
+        </EditorScrollView>
+      </InvalidInputsContext>
+      <ActionBar view={view} invalidInputRef={firstInvalidInput} onAction={onAction} />
     </Page>
   );
 };

@@ -3,6 +3,7 @@ import { createRef, type RefObject, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { handOffPlanAtom, movePlanAtom } from '@/atoms/planActions';
+import { focusInput } from '@/components/form/focusInput';
 import type { PlanView } from '@/domain/board/types';
 import type { NextAction } from '@/domain/evaluation/types';
 import type { Lane } from '@/domain/records/types';
@@ -43,8 +44,8 @@ export const useNextAction = ({ plan }: PlanView, onDone: () => void): NextActio
 
   const openBoxPicker = (): void => showOverlay(<BoxPickerSheet planId={plan.id} />);
   const openChecklist = (): void => showOverlay(<ChecklistSheet planId={plan.id} />);
-  const focusInput = (name: keyof InputRefs): void => inputRefs[name].current?.focus();
-  const moveTo = (lane: Lane): void => {
+  const focusField = (name: keyof InputRefs): void => focusInput(inputRefs[name].current);
+  const moveToLane = (lane: Lane): void => {
     Keyboard.dismiss();
     movePlan(plan.id, lane);
   };
@@ -55,21 +56,21 @@ export const useNextAction = ({ plan }: PlanView, onDone: () => void): NextActio
     itemDoesNotFit: openBoxPicker,
     overstuffed: openBoxPicker,
     voidRisk: openBoxPicker,
-    noDestination: () => focusInput('destinationNote'),
-    noPackNotes: () => focusInput('packNotes'),
-    noEstimate: () => focusInput('postageEstimate'),
-    overBudget: () => focusInput('postageEstimate'),
-    exceedsSaleValue: () => focusInput('postageBudget'),
+    noDestination: () => focusField('destinationNote'),
+    noPackNotes: () => focusField('packNotes'),
+    noEstimate: () => focusField('postageEstimate'),
+    overBudget: () => focusField('postageEstimate'),
+    exceedsSaleValue: () => focusField('postageBudget'),
     checklistIncomplete: openChecklist,
-    moveToReady: () => moveTo('ready'),
-    markPacked: () => moveTo('packed'),
+    moveToReady: () => moveToLane('ready'),
+    markPacked: () => moveToLane('packed'),
     handOff: () => void handOffPlan(plan.id),
     done: onDone,
   };
 
   // The blockers of a read-only plan can be cleared only after it moves back.
   const handleAction: ActionHandler = (kind) =>
-    isHandedOff(plan) && kind !== 'done' ? moveTo('planning') : handlers[kind]();
+    isHandedOff(plan) && kind !== 'done' ? moveToLane('planning') : handlers[kind]();
 
   return { inputRefs, onAction: handleAction, onOpenChecklist: openChecklist };
 };

@@ -4,7 +4,7 @@ import { ActionRow } from '@/components/form/ActionRow';
 import { FormSection } from '@/components/form/FormSection';
 import { useBackupActions } from '@/screens/shared/useBackupActions';
 
-import { ProblemPage } from './ProblemPage';
+import { ErrorPage } from './ErrorPage';
 
 type CrashScreenProps = { onRetry: () => void };
 
@@ -12,7 +12,7 @@ export const CrashScreen = ({ onRetry }: CrashScreenProps): ReactElement => {
   const { runningTask, onExport } = useBackupActions();
 
   return (
-    <ProblemPage
+    <ErrorPage
       title="Something went wrong"
       message="Boxwright could not show that screen. Your plans and boxes are still here."
     >
@@ -25,6 +25,6 @@ export const CrashScreen = ({ onRetry }: CrashScreenProps): ReactElement => {
           onPress={onExport}
         />
       </FormSection>
-    </ProblemPage>
+    </ErrorPage>
   );
 };

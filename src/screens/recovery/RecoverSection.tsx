@@ -12,6 +12,7 @@ import type { UnitSystem } from '@/domain/records/types';
 import { type RawCollections, readUnitSystem } from '@/domain/records/validateCollections';
 import { useShowOverlay } from '@/hooks/useOverlay';
 import { describeRecordCounts } from '@/lib/format/backupText';
+import { formatCount } from '@/lib/format/formatCount';
 import { UNIT_LABELS } from '@/lib/format/labels';
 
 type RecoverSectionProps = { collections: RawCollections };
@@ -58,7 +59,9 @@ export const RecoverSection = ({ collections }: RecoverSectionProps): ReactEleme
   if (readableData.plans.length + readableData.boxes.length === 0) return null;
 
   return (
-    <FormSection footer={`Still readable: ${describeRecordCounts(readableData)}.`}>
+    <FormSection
+      footer={`Still readable: ${describeRecordCounts(readableData)}, with ${formatCount(readableData.checklist.length, 'checklist item')}.`}
+    >
       <ActionRow label="Continue without damaged records" icon="next" onPress={handleContinue} />
     </FormSection>
   );

@@ -7,7 +7,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { DataSection } from '@/screens/shared/DataSection';
 import type { LoadFailure } from '@/storage/loadAppData';
 
-import { ProblemPage } from './ProblemPage';
+import { ErrorPage } from './ErrorPage';
 import { RecoverSection } from './RecoverSection';
 
 const TEXTS: Record<LoadFailure['status'], { title: string; message: string }> = {
@@ -33,7 +33,7 @@ export const RecoveryScreen = ({ failure }: RecoveryScreenProps): ReactElement =
   const isUnavailable = failure.status === 'unavailable';
 
   return (
-    <ProblemPage {...TEXTS[failure.status]}>
+    <ErrorPage {...TEXTS[failure.status]}>
       {isUnavailable && (
         <FormSection>
           <ActionRow label="Try again" icon="reset" onPress={() => loadData()} />
@@ -41,6 +41,6 @@ export const RecoveryScreen = ({ failure }: RecoveryScreenProps): ReactElement =
       )}
       {failure.status === 'damaged' && <RecoverSection collections={failure.collections} />}
       <DataSection exportLabel={isUnavailable ? undefined : 'Export data as stored'} />
-    </ProblemPage>
+    </ErrorPage>
   );
 };

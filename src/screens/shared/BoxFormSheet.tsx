@@ -87,7 +87,7 @@ export const BoxFormSheet = ({
               autoFocus={initialValues.name === undefined}
             />
           )}
-          <SizeRow bindings={{ l, w, h }} />
+          <SizeRow bindings={{ l, w, h }} autoFocus={!hasName && initialValues.l === undefined} />
           <WeightRow label="Tare weight" field={fields.optionalWeight} binding={tare} />
         </FormSection>
         {children}

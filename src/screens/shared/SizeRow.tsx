@@ -4,17 +4,13 @@ import type { ComponentProps, ReactElement } from 'react';
 import { formatterAtom } from '@/atoms/appData';
 import { DimensionsRow } from '@/components/form/dimensions/DimensionsRow';
 
-type SizeRowProps = Pick<ComponentProps<typeof DimensionsRow>, 'bindings'>;
+type SizeRowProps = Pick<ComponentProps<typeof DimensionsRow>, 'bindings' | 'autoFocus'>;
 
 /** `DimensionsRow` in the current unit system. */
-export const SizeRow = ({ bindings }: SizeRowProps): ReactElement => {
+export const SizeRow = (props: SizeRowProps): ReactElement => {
   const { units, unitSystem } = useAtomValue(formatterAtom);
 
   return (
-    <DimensionsRow
-      bindings={bindings}
-      unit={units.length}
-      hasFractionKeys={unitSystem === 'imperial'}
-    />
+    <DimensionsRow {...props} unit={units.length} hasFractionKeys={unitSystem === 'imperial'} />
   );
 };

@@ -20,7 +20,7 @@ export const useBackupActions = (): BackupActions => {
   const store = useStore();
   const { files } = useDeviceServices();
   const showOverlay = useShowOverlay();
-  const { runningName, runTask } = useExclusiveTask<BackupTask>();
+  const { runningTaskName, runTask } = useExclusiveTask<BackupTask>();
 
   const exportData = useSetAtom(exportDataAtom);
   const replaceData = useSetAtom(replaceDataAtom);
@@ -75,7 +75,7 @@ export const useBackupActions = (): BackupActions => {
   };
 
   return {
-    runningTask: runningName,
+    runningTask: runningTaskName,
     onExport: () => runTask('export', exportBackup),
     onImport: () => runTask('import', importBackup),
   };

@@ -1,12 +1,11 @@
 import { useSetAtom } from 'jotai';
 
-import { updateDataAtom } from '@/atoms/commit';
-import { copyPlanAtom, movePlanAtom } from '@/atoms/planActions';
+import { copyPlanAtom, deletePlanAtom, movePlanAtom } from '@/atoms/planActions';
 import { Dialog } from '@/components/overlays/Dialog';
 import type { MenuEntry } from '@/components/overlays/menu/MenuRow';
 import type { PlanView } from '@/domain/board/types';
 import { getMoveRefusal } from '@/domain/plans/laneRules';
-import { type CopyMode, deletePlan } from '@/domain/plans/planOperations';
+import type { CopyMode } from '@/domain/plans/planOperations';
 import { LANES } from '@/domain/records/enums';
 import type { Lane } from '@/domain/records/types';
 import { useShowOverlay } from '@/hooks/useOverlay';
@@ -32,7 +31,7 @@ export const usePlanMenuEntries = (view: PlanView, onOpenPlan: OpenPlan): PlanMe
 
   const movePlan = useSetAtom(movePlanAtom);
   const copyPlan = useSetAtom(copyPlanAtom);
-  const updateData = useSetAtom(updateDataAtom);
+  const deletePlan = useSetAtom(deletePlanAtom);
 
   const { plan } = view;
 
@@ -47,7 +46,7 @@ export const usePlanMenuEntries = (view: PlanView, onOpenPlan: OpenPlan): PlanMe
           {
             label: 'Delete',
             tone: 'destructive',
-            onPress: () => updateData((data) => deletePlan(data, plan.id)),
+            onPress: () => deletePlan(plan.id),
           },
         ]}
       />,

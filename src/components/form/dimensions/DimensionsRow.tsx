@@ -17,14 +17,18 @@ type DimensionsRowProps = {
   bindings: Record<keyof Dimensions, FieldBinding<number>>;
   unit: string;
   hasFractionKeys: boolean;
+  autoFocus?: boolean;
 };
 
 export const DimensionsRow = ({
   bindings,
   unit,
   hasFractionKeys,
+  autoFocus = false,
 }: DimensionsRowProps): ReactElement => {
+  // The fraction keys complete the side that had the focus last.
   const [activeSide, setActiveSide] = useState<keyof Dimensions>('l');
+  const [hasFocus, setHasFocus] = useState(false);
 
   const error = [...new Set(SIDES.map((side) => bindings[side].error))]
     .filter((message) => message !== undefined)
@@ -38,7 +42,7 @@ export const DimensionsRow = ({
   const getBorderClass = (side: keyof Dimensions): string => {
     if (bindings[side].error) return 'border-red';
 
-    return hasFractionKeys && side === activeSide ? 'border-accent' : 'border-fill';
+    return hasFocus && side === activeSide ? 'border-accent' : 'border-fill';
   };
 
   const handleFraction = (fraction: string): void => {
@@ -48,16 +52,26 @@ export const DimensionsRow = ({
 
   return (
     <View className="pb-1 pt-2">
-      <View className="flex-row flex-wrap items-end gap-2 px-4 pb-2">
+      <View className="mx-4 flex-row flex-wrap items-end gap-2 pb-2">
         {SIDES.map((side) => (
-          <View key={side} className="min-w-[30%] max-w-full grow gap-1">
+          <View key={side} className="min-w-20 max-w-full grow gap-1">
             <AppText aria-hidden variant="caption" color="textSecondary">
               {SIDE_LABELS[side]}, {unit}
             </AppText>
             <NumberInput
               aria-label={SIDE_LABELS[side]}
-              binding={{ ...bindings[side], onFocus: () => setActiveSide(side) }}
+              binding={{
+                ...bindings[side],
+                onFocus: () => {
+                  setActiveSide(side);
+                  setHasFocus(true);
+                },
+                onBlur: () => {
+                  if (side === activeSide) setHasFocus(false);
+                },
+              }}
               alignment="center"
+              autoFocus={autoFocus && side === 'l'}
               className={`rounded-xl border bg-fill ${getBorderClass(side)}`}
             />
           </View>

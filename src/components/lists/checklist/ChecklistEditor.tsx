@@ -3,6 +3,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import { FocusViewport } from '@/components/layout/FocusViewport';
 import { SortableList } from '@/components/lists/SortableList';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { PAGE_MARGIN } from '@/lib/constants/layout';
 
 import { ChecklistRow } from './ChecklistRow';
@@ -30,11 +31,25 @@ export const ChecklistEditor = <Row extends { id: string; label: string; done?: 
   onDelete,
   onReorder,
 }: ChecklistEditorProps<Row>): ReactElement => {
+  const { onPress: handleDelete } = useDoubleTapGuard(onDelete);
+
   const listRef = useRef<FlatList<Row>>(null);
   const scrollOffsetRef = useRef(0);
+  const isRowAddedRef = useRef(false);
 
   const handleScrollBy = (distance: number): void => {
     listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current + distance });
+  };
+
+  const handleAdd = (label: string): void => {
+    isRowAddedRef.current = true;
+    onAdd(label);
+  };
+
+  // A new row pushes the input down, so the list follows it.
+  const handleContentSizeChange = (_width: number, height: number): void => {
+    if (isRowAddedRef.current) listRef.current?.scrollToOffset({ offset: height });
+    isRowAddedRef.current = false;
   };
 
   return (
@@ -50,10 +65,11 @@ export const ChecklistEditor = <Row extends { id: string; label: string; done?: 
             isReadOnly={isReadOnly}
             onToggle={() => onToggle?.(row)}
             onRename={(label) => onRename(row, label)}
-            onDelete={() => onDelete(row)}
+            onDelete={() => handleDelete(row)}
           />
         )}
-        footer={isReadOnly ? undefined : <NewChecklistRow onAdd={onAdd} />}
+        footer={isReadOnly ? undefined : <NewChecklistRow onAdd={handleAdd} />}
+        onContentSizeChange={handleContentSizeChange}
         contentStyle={CONTENT_STYLE}
         onReorder={isReadOnly ? undefined : onReorder}
         onScrollOffsetChange={(offset) => {

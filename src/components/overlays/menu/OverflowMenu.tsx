@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FadeInView } from '@/components/layout/FadeInView';
 import { Backdrop } from '@/components/overlays/Backdrop';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOverlayState } from '@/hooks/useOverlay';
 import { FLOATING_SHADOW } from '@/lib/constants/colors';
 
@@ -21,6 +22,7 @@ type OverflowMenuProps = {
 export const OverflowMenu = ({ title, anchor, groups }: OverflowMenuProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const { isClosing, close } = useOverlayState();
+  useAnnouncement(title);
 
   const hostRef = useRef<View>(null);
 

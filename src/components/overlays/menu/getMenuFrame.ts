@@ -9,7 +9,7 @@ type MenuFrame = { top: number; left: number; width: number; maxHeight: number }
 const clamp = (value: number, min: number, max: number): number =>
   Math.max(min, Math.min(value, max));
 
-/** Puts the menu under `anchor`, or above it where there is no room, inside the safe area. */
+/** Puts the menu under `anchor`, or above it if the height below is too small, inside the safe area. */
 export const getMenuFrame = (
   anchor: LayoutRectangle | null,
   contentHeight: number,

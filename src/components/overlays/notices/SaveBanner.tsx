@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipButton } from '@/components/buttons/ChipButton';
 import { AppText } from '@/components/text/AppText';
 import { Icon } from '@/components/text/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const MESSAGE = 'Could not save, changes kept in memory';
 
@@ -12,10 +13,7 @@ type SaveBannerProps = { onRetry: () => void };
 
 export const SaveBanner = ({ onRetry }: SaveBannerProps): ReactElement => {
   const { top, left, right } = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(MESSAGE);
-  }, []);
+  useAnnouncement(MESSAGE);
 
   return (
     <View

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { FadeInView } from '@/components/layout/FadeInView';
 import { AppText } from '@/components/text/AppText';
 import { Icon } from '@/components/text/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { FLOATING_SHADOW } from '@/lib/constants/colors';
 import { POINTER_EVENTS } from '@/lib/constants/pointerEvents';
 import type { Toast } from '@/lib/types/Toast';
@@ -21,12 +22,13 @@ export const ToastView = ({ toast, onDismiss }: ToastViewProps): ReactElement =>
   const { id, message, tone, onUndo } = toast;
   const { icon, durationMs } = TONE_STYLES[tone];
 
+  useAnnouncement(message);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(() => onDismiss(id), durationMs);
 
     return () => clearTimeout(timeout);
-  }, [durationMs, id, message, onDismiss]);
+  }, [durationMs, id, onDismiss]);
 
   const handleUndo = (): void => {
     onDismiss(id);

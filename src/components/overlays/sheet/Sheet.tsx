@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { TitleBar } from '@/components/headers/TitleBar';
 import { Backdrop } from '@/components/overlays/Backdrop';
 import { Dialog } from '@/components/overlays/Dialog';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOverlayState, useShowOverlay } from '@/hooks/useOverlay';
 import { ANIMATION_DURATION_MS } from '@/lib/constants/layout';
 
@@ -40,6 +41,7 @@ export const Sheet = ({
   children,
 }: SheetProps): ReactElement => {
   const { isClosing, close } = useOverlayState();
+  useAnnouncement(title);
   const showOverlay = useShowOverlay();
   const layout = useSheetLayout();
 

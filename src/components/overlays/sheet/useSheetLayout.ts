@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { MAX_FORM_WIDTH } from '@/lib/constants/layout';
 
 const TOP_GAP = 12;
@@ -15,11 +15,11 @@ type SheetLayout = {
   onHostLayout: (event: LayoutChangeEvent) => void;
 };
 
-/** A sheet stands on the keyboard while that is open, and gives up height to stay on screen. */
+/** A sheet is offset by `keyboardHeight`, which also reduces its `maxHeight`. */
 export const useSheetLayout = (): SheetLayout => {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   // The host is shorter than the window while the save banner shows.
   const [hostHeight, setHostHeight] = useState(height);

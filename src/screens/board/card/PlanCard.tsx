@@ -1,8 +1,9 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatterAtom } from '@/atoms/appData';
+import { activeLaneAtom } from '@/atoms/boardControls';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Touchable } from '@/components/buttons/Touchable';
 import { FadeInView } from '@/components/layout/FadeInView';
@@ -29,10 +30,17 @@ export const PlanCard = memo(function PlanCard({
   const menuTrigger = useMenu(view.plan.title, () => [getLaneEntries(), getPlanEntries()]);
 
   const formatter = useAtomValue(formatterAtom);
+  const setActiveLane = useSetAtom(activeLaneAtom);
 
   const { plan, evaluation } = view;
   const facts = getCardFacts(view, formatter);
   const fitColor = getFitColor(evaluation.voidState);
+
+  // Opening the plan can narrow the board from four columns to swiped lanes.
+  const handlePress = (): void => {
+    setActiveLane(plan.lane);
+    onOpenPlan(plan.id);
+  };
 
   return (
     <FadeInView>
@@ -40,7 +48,7 @@ export const PlanCard = memo(function PlanCard({
         aria-label={facts.summary}
         accessibilityState={{ selected: isSelected }}
         className={`gap-1.5 rounded-2xl border-2 bg-surface p-2.5 ${isSelected ? 'border-accent' : 'border-surface'}`}
-        onPress={() => onOpenPlan(plan.id)}
+        onPress={handlePress}
       >
         <View>
           <AppText variant="cardTitle" numberOfLines={3} className="pr-7">

@@ -2,7 +2,7 @@ import { hasInfeasibilityProof } from '@/domain/arrangement/hasInfeasibilityProo
 import type { PlanView } from '@/domain/board/types';
 import type { Formatter } from '@/lib/format/createFormatter';
 import { FIT_STATUS_LABELS, VOID_STATE_LABELS } from '@/lib/format/labels';
-import { describeNextAction, getBoxName } from '@/lib/format/planText';
+import { describePlanAction, getBoxName } from '@/lib/format/planText';
 import { splitLines } from '@/lib/format/splitLines';
 
 type CardFacts = Record<'destination' | 'boxName' | 'fit' | 'weight' | 'nextAction', string> & {
@@ -12,15 +12,13 @@ type CardFacts = Record<'destination' | 'boxName' | 'fit' | 'weight' | 'nextActi
   summary: string;
 };
 
-export const getCardFacts = (
-  { plan, box, items, evaluation }: PlanView,
-  formatter: Formatter,
-): CardFacts => {
+export const getCardFacts = (view: PlanView, formatter: Formatter): CardFacts => {
+  const { plan, box, items, evaluation } = view;
   const destination = splitLines(plan.destinationNote)[0] ?? 'No destination';
   const boxName = box ? getBoxName(box) : 'No box';
   const fit = formatter.formatFit(evaluation.fitPct);
   const weight = formatter.formatBillableWeight(evaluation.billableWeight);
-  const nextAction = describeNextAction(evaluation.nextAction);
+  const nextAction = describePlanAction(view);
   const isInfeasible = plan.lane !== 'handedOff' && box && hasInfeasibilityProof(box, items);
   const warning = isInfeasible ? FIT_STATUS_LABELS.infeasible : null;
 

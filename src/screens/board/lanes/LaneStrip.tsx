@@ -6,6 +6,7 @@ import { AppText } from '@/components/text/AppText';
 import type { Board } from '@/domain/board/types';
 import { LANES } from '@/domain/records/enums';
 import type { Lane } from '@/domain/records/types';
+import { TAB_ROLE } from '@/lib/constants/accessibility';
 import { LANE_STYLES } from '@/lib/constants/statusStyles';
 import { LANE_LABELS } from '@/lib/format/labels';
 import { describeLane } from '@/screens/board/describeLane';
@@ -27,7 +28,7 @@ export const LaneStrip = ({ board, activeLane, onSelect }: LaneStripProps): Reac
       return (
         <Touchable
           key={lane}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={describeLane(lane, board[lane].length)}
           aria-selected={isActive}
           className={`min-h-row grow flex-col-reverse items-center justify-center rounded-xl px-1.5 py-1 ${isActive ? 'bg-surface' : ''}`}

@@ -6,6 +6,7 @@ import { FadingViewport } from '@/components/layout/FadingViewport';
 import type { Board } from '@/domain/board/types';
 import { LANES } from '@/domain/records/enums';
 import type { Lane } from '@/domain/records/types';
+import { HEADER_FADE_HEIGHT } from '@/lib/constants/layout';
 
 import { CardList, type CardListRow } from './CardList';
 import { LaneStrip } from './LaneStrip';
@@ -27,7 +28,7 @@ export const MatchList = ({ board }: MatchListProps): ReactElement => {
 
   const handleSelectLane = (lane: Lane): void => {
     const index = rows.findIndex((row) => 'lane' in row && row.lane === lane);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index });
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewOffset: -HEADER_FADE_HEIGHT });
   };
 
   return (

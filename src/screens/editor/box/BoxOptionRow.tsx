@@ -31,8 +31,8 @@ export const BoxOptionRow = ({
   const formatter = useAtomValue(formatterAtom);
 
   const size = formatter.formatDimensions(box);
-  const figures = `${formatter.formatFit(evaluation.fitPct)} · ${formatter.formatBillableWeight(evaluation.billableWeight)}`;
-  const fitDetails = hasItems ? [FIT_STATUS_LABELS[fitStatus], figures] : [];
+  const metricsText = `${formatter.formatFit(evaluation.fitPct)} · ${formatter.formatBillableWeight(evaluation.billableWeight)}`;
+  const fitDetails = hasItems ? [FIT_STATUS_LABELS[fitStatus], metricsText] : [];
 
   return (
     <Touchable
@@ -65,7 +65,7 @@ export const BoxOptionRow = ({
           </AppText>
           {hasItems && (
             <AppText variant="chip" color="textSecondary" className="max-w-full">
-              {figures}
+              {metricsText}
             </AppText>
           )}
         </View>

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/overlays/sheet/Sheet';
 import { SheetScrollView } from '@/components/overlays/sheet/SheetScrollView';
 import { itemOperations, type ItemValues } from '@/domain/plans/rowOperations';
 import type { PackItem } from '@/domain/records/types';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useOverlayState } from '@/hooks/useOverlay';
 
 import { ItemFields } from './ItemFields';
@@ -60,6 +61,8 @@ export const ItemSheet = ({ planId, item }: ItemSheetProps): ReactElement => {
     form.reset({ ...blankDrafts, unitWeight: { text: { ...blankDrafts.unitWeight.text, unit } } });
   });
 
+  const { onPress: handleSaveAndAddPress } = useDoubleTapGuard(() => void handleSaveAndAdd());
+
   const handleDelete = (row: PackItem): void => {
     close();
     deleteWithUndo({
@@ -90,11 +93,7 @@ export const ItemSheet = ({ planId, item }: ItemSheetProps): ReactElement => {
               onPress={() => handleDelete(item)}
             />
           ) : (
-            <ActionRow
-              label="Save and add another"
-              icon="add"
-              onPress={() => void handleSaveAndAdd()}
-            />
+            <ActionRow label="Save and add another" icon="add" onPress={handleSaveAndAddPress} />
           )}
         </FormSection>
       </SheetScrollView>

@@ -4,17 +4,16 @@ import { ListRow } from '@/components/form/ListRow';
 import { FadeInView } from '@/components/layout/FadeInView';
 import type { PlanView } from '@/domain/board/types';
 import type { Blocker } from '@/domain/evaluation/types';
-import { describeBlocker } from '@/lib/format/planText';
-import { MOVE_BACK_LABEL } from '@/screens/editor/ActionBar';
+import { describeBlocker, describePlanAction } from '@/lib/format/planText';
 import { isHandedOff } from '@/screens/editor/isHandedOff';
 import type { ActionHandler } from '@/screens/editor/useNextAction';
 
 type BlockerRowProps = { view: PlanView; blocker: Blocker; onAction: ActionHandler };
 
-const getCaption = ({ plan, evaluation }: PlanView, blocker: Blocker): string | undefined => {
-  if (isHandedOff(plan)) return MOVE_BACK_LABEL;
+const getCaption = (view: PlanView, blocker: Blocker): string | undefined => {
+  if (isHandedOff(view.plan)) return describePlanAction(view);
 
-  return blocker.kind === 'voidRisk' && evaluation.hasFragileItem
+  return blocker.kind === 'voidRisk' && view.evaluation.hasFragileItem
     ? 'Padding is not counted, so measure fragile items as wrapped.'
     : undefined;
 };

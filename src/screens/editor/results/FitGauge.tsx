@@ -22,7 +22,7 @@ type FitGaugeProps = { fitPct: number | null; voidState: VoidState | null; thres
 
 const getPosition = (fitPct: number): number => Math.min(fitPct / MAX_GAUGE_PCT, 1) * 100;
 
-/** Decorative: the fit and its state stand above it as text. */
+/** Decorative: the fit and its state are rendered above it as text. */
 export const FitGauge = ({ fitPct, voidState, thresholds }: FitGaugeProps): ReactElement => {
   const tokens = useColorTokens();
   const markerStyle = useAnimatedPercentage('left', getPosition(fitPct ?? 0));

@@ -17,8 +17,8 @@ const DIAGRAM_HEIGHT = 148;
 const PLACEHOLDER_BOX = { l: 30, w: 24, h: 16 };
 const NO_BLOCKS: Block[] = [];
 
-// A longer figure is set smaller, so that it stays on one line beside the diagram.
-const MAX_LARGE_FIGURE_LENGTH = 5;
+// A longer value is set smaller, so that it stays on one line beside the diagram.
+const MAX_DISPLAY_TEXT_LENGTH = 5;
 
 type FitSummaryProps = { view: PlanView; arrangement: Arrangement | undefined };
 
@@ -27,7 +27,7 @@ export const FitSummary = ({ view, arrangement }: FitSummaryProps): ReactElement
 
   const { box, items, evaluation } = view;
   const { fitPct, voidState, itemVolume, boxVolume } = evaluation;
-  const figure = formatter.formatTenths(fitPct);
+  const fitText = formatter.formatTenths(fitPct);
   const contents = items.length > 0 ? describeArrangement(arrangement, items) : 'It is empty';
 
   return (
@@ -37,10 +37,13 @@ export const FitSummary = ({ view, arrangement }: FitSummaryProps): ReactElement
           {box ? `Fit in ${getBoxName(box)}` : 'Fit'}
         </AppText>
         <AppText
-          variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'figure'}
+          color={fitPct === null ? 'textTertiary' : 'textPrimary'}
+          variant={
+            fitPct === null || fitText.length > MAX_DISPLAY_TEXT_LENGTH ? 'heading' : 'display'
+          }
           className="max-w-full"
         >
-          {figure}
+          {fitText}
           {fitPct !== null && <AppText variant="title"> %</AppText>}
         </AppText>
         {voidState && (

@@ -28,10 +28,10 @@ export const ResultsPanel = ({ view, onAction }: ResultsPanelProps): ReactElemen
   const canChangeBox = items.length > 0 && !isHandedOff(plan);
   const hasArrangementWarning = arrangement !== undefined && arrangement.status !== 'feasible';
 
-  // The one-tap fix follows the last blocker that a box can clear, or else the warning.
-  const lastBoxBlocker = evaluation.blockers
-    .filter((blocker) => blocker.kind === 'noBox' || isFitBlocker(blocker))
-    .at(-1);
+  // The one-tap fix follows the first blocker that a box can clear, or else the warning.
+  const boxBlocker = evaluation.blockers.find(
+    (blocker) => blocker.kind === 'noBox' || isFitBlocker(blocker),
+  );
   const bestFitRow = canChangeBox && <BestFitRow view={view} />;
 
   return (
@@ -48,7 +48,7 @@ export const ResultsPanel = ({ view, onAction }: ResultsPanelProps): ReactElemen
       {hasContents && (
         <View>
           <ArrangementRow box={box} items={items} arrangement={arrangement} />
-          {hasArrangementWarning && !lastBoxBlocker && bestFitRow}
+          {hasArrangementWarning && !boxBlocker && bestFitRow}
         </View>
       )}
       {evaluation.needsCushioning && (
@@ -58,7 +58,7 @@ export const ResultsPanel = ({ view, onAction }: ResultsPanelProps): ReactElemen
       {evaluation.blockers.map((blocker) => (
         <View key={blocker.kind === 'itemDoesNotFit' ? `item-${blocker.itemId}` : blocker.kind}>
           <BlockerRow view={view} blocker={blocker} onAction={onAction} />
-          {blocker === lastBoxBlocker && bestFitRow}
+          {blocker === boxBlocker && bestFitRow}
         </View>
       ))}
       {evaluation.blockers.length === 0 && (

@@ -7,23 +7,23 @@ import { applyOpacity } from '@/lib/constants/colors';
 
 const TINT_OPACITY = 0.11;
 
-type WeightTileProps = { label: string; figure: string; unit: string; isEmphasized?: boolean };
+type WeightTileProps = { label: string; valueText: string; unit: string; isEmphasized?: boolean };
 
 export const WeightTile = ({
   label,
-  figure,
+  valueText,
   unit,
   isEmphasized,
 }: WeightTileProps): ReactElement => {
   const tokens = useColorTokens();
 
-  const figureColor = isEmphasized ? 'accent' : 'textPrimary';
+  const valueColor = isEmphasized ? 'accent' : 'textPrimary';
 
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label} weight ${figure} ${unit}`.trim()}
+      aria-label={`${label} weight ${valueText} ${unit}`.trim()}
       className="max-w-full grow rounded-xl px-2 py-2"
       style={{
         backgroundColor: isEmphasized ? applyOpacity(tokens.accent, TINT_OPACITY) : tokens.fill,
@@ -32,9 +32,9 @@ export const WeightTile = ({
       <AppText variant="chip" color={isEmphasized ? 'accent' : 'textSecondary'}>
         {label}
       </AppText>
-      <AppText variant="title" color={figureColor}>
-        {figure}
-        <AppText variant="chip" color={figureColor}>
+      <AppText variant="title" color={valueColor}>
+        {valueText}
+        <AppText variant="chip" color={valueColor}>
           {' '}
           {unit}
         </AppText>

@@ -20,15 +20,15 @@ export const WeightTiles = ({ evaluation }: WeightTilesProps): ReactElement => {
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-1.5">
-        <WeightTile label="Actual" figure={formatNumber(actualWeight)} unit={units.weight} />
+        <WeightTile label="Actual" valueText={formatNumber(actualWeight)} unit={units.weight} />
         <WeightTile
           label="Dimensional"
-          figure={formatNumber(dimWeight)}
+          valueText={formatNumber(dimWeight)}
           unit={dimWeight === null ? '' : units.weight}
         />
         <WeightTile
           label="Billable"
-          figure={formatTenths(billableWeight)}
+          valueText={formatTenths(billableWeight)}
           unit={units.weight}
           isEmphasized
         />

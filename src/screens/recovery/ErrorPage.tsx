@@ -4,9 +4,9 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Page } from '@/components/layout/Page';
 
-type ProblemPageProps = { title: string; message: string; children: ReactNode };
+type ErrorPageProps = { title: string; message: string; children: ReactNode };
 
-export const ProblemPage = ({ title, message, children }: ProblemPageProps): ReactElement => (
+export const ErrorPage = ({ title, message, children }: ErrorPageProps): ReactElement => (
   <Page>
     <FormScrollView>
       <EmptyState title={title} message={message} />
