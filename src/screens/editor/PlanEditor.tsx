@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
@@ -43,6 +43,9 @@ export const PlanEditor = ({
   const { firstInvalidInput, registerInvalidInput } = useInvalidInputs();
   const { inputRefs, onAction, onOpenChecklist } = useNextAction(view, onClose);
 
+  // The sections below the first screen mount after it is painted, so the plan opens sooner.
+  const isFirstFrameShown = useDeferredValue(true, false);
+
   const { plan, box, items } = view;
   const isReadOnly = isHandedOff(plan);
 
@@ -78,9 +81,13 @@ export const PlanEditor = ({
           results={<ResultsPanel view={view} onAction={onAction} />}
         >
           <ItemsSection planId={plan.id} items={items} isReadOnly={isReadOnly} />
-          <BoxSection plan={plan} box={box} />
-          <PostageSection plan={plan} inputRefs={inputRefs} />
-          <OrderSection plan={plan} inputRefs={inputRefs} />
+          {isFirstFrameShown && (
+            <>
+              <BoxSection plan={plan} box={box} />
+              <PostageSection plan={plan} inputRefs={inputRefs} />
+              <OrderSection plan={plan} inputRefs={inputRefs} />
+            </>
+          )}
         </EditorScrollView>
       </InvalidInputsContext>
       <ActionBar view={view} invalidInputRef={firstInvalidInput} onAction={onAction} />
