@@ -56,6 +56,7 @@ const createPlatformProject = (platform, testMatch) => ({
 
 module.exports = {
   maxWorkers: '100%',
+  testSequencer: './test/TestSequencer.js',
   testTimeout: 60_000,
   projects: [
     {
