@@ -7,9 +7,12 @@ type CardFooterProps = { blockerCount: number; nextAction: string };
 
 export const CardFooter = ({ blockerCount, nextAction }: CardFooterProps): ReactElement => (
   <View
-    className="mt-0.5 flex-row items-center gap-2 border-separator pt-2"
+    className="mt-0.5 flex-row-reverse items-center gap-2 border-separator pt-2"
     style={{ borderTopWidth: StyleSheet.hairlineWidth }}
   >
+    <AppText variant="emphasis" numberOfLines={3} className="flex-1">
+      {nextAction}
+    </AppText>
     <View
       className={`min-h-5 min-w-5 items-center justify-center rounded-full px-1.5 ${blockerCount > 0 ? 'bg-red' : 'bg-green'}`}
     >
@@ -17,8 +20,5 @@ export const CardFooter = ({ blockerCount, nextAction }: CardFooterProps): React
         {blockerCount}
       </AppText>
     </View>
-    <AppText variant="emphasis" numberOfLines={3} className="flex-1">
-      {nextAction}
-    </AppText>
   </View>
 );

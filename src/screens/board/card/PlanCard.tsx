@@ -12,7 +12,7 @@ import { useMenu } from '@/components/overlays/menu/useMenu';
 import { AppText } from '@/components/text/AppText';
 import { Icon } from '@/components/text/Icon';
 import type { PlanView } from '@/domain/board/types';
-import { getFitColor } from '@/lib/constants/statusStyles';
+import { getFitColor, VOID_STATE_STYLES } from '@/lib/constants/statusStyles';
 import type { OpenPlan } from '@/lib/types/OpenPlan';
 import { usePlanMenuEntries } from '@/screens/shared/usePlanMenuEntries';
 
@@ -58,9 +58,12 @@ export const PlanCard = memo(function PlanCard({
             {facts.destination}
           </AppText>
         </View>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-1.5">
           {/* The key keeps a recycled card from easing out of the previous plan's fit. */}
           <ProgressBar key={plan.id} percentage={evaluation.fitPct ?? 0} color={fitColor} />
+          {evaluation.voidState && evaluation.voidState !== 'good' && (
+            <Icon name={VOID_STATE_STYLES[evaluation.voidState].icon} size={15} color={fitColor} />
+          )}
           <AppText variant="label" color={fitColor} numberOfLines={1} className="shrink">
             {facts.fit}
           </AppText>

@@ -1,6 +1,7 @@
 import { hasInfeasibilityProof } from '@/domain/arrangement/hasInfeasibilityProof';
 import type { PlanView } from '@/domain/board/types';
 import type { Formatter } from '@/lib/format/createFormatter';
+import { formatCount } from '@/lib/format/formatCount';
 import { FIT_STATUS_LABELS, VOID_STATE_LABELS } from '@/lib/format/labels';
 import { describePlanAction, getBoxName } from '@/lib/format/planText';
 import { splitLines } from '@/lib/format/splitLines';
@@ -22,17 +23,17 @@ export const getCardFacts = (view: PlanView, formatter: Formatter): CardFacts =>
   const isInfeasible = plan.lane !== 'handedOff' && box && hasInfeasibilityProof(box, items);
   const warning = isInfeasible ? FIT_STATUS_LABELS.infeasible : null;
 
-  // For voice control, the visible words keep their order, and added words are in parentheses.
-  const blockerCount = evaluation.blockers.length;
+  // For voice control, the summary starts with the visible words in their order.
   const summary = [
     plan.title,
     destination,
-    evaluation.voidState && `${fit} (full, ${VOID_STATE_LABELS[evaluation.voidState]})`,
+    evaluation.voidState && fit,
     boxName,
-    `${weight} (billable)`,
+    weight,
     warning,
-    `${blockerCount} (${blockerCount === 1 ? 'blocker' : 'blockers'})`,
-    `(next) ${nextAction}`,
+    nextAction,
+    formatCount(evaluation.blockers.length, 'blocker'),
+    evaluation.voidState && `fit: ${VOID_STATE_LABELS[evaluation.voidState]}`,
   ]
     .filter((part) => part !== null)
     .join(', ');
