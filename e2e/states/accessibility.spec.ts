@@ -8,13 +8,25 @@ const MIN_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
-const findSeriousViolations = async (page) => {
-  const { violations } = await page.evaluate(() => window.axe.run());
+const findSeriousViolations = (page) =>
+  page.evaluate(async () => {
+    const { violations } = await window.axe.run({ elementRef: true });
 
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
-};
+    // Of a card that is partly off screen, axe reads only some words and finds gaps between them.
+    const isPartialReading = (id, element) => {
+      const { left, right } = element.getBoundingClientRect();
+
+      return id === 'label-content-name-mismatch' && (left < 0 || right > window.innerWidth);
+    };
+
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes
+          .filter(({ element }) => !isPartialReading(id, element))
+          .map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+      );
+  });
 
 const findSmallTargets = (page) =>
   page.locator(CONTROL_SELECTOR).evaluateAll(

@@ -15,6 +15,7 @@ import {
 import { buildAppData, buildPlan } from '@test/builders';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import * as cardFacts from '@/screens/board/card/getCardFacts';
 
@@ -98,6 +99,20 @@ it('hides the page from screen readers while a sheet is open', async () => {
   await press('Checklist');
 
   expectNoText('Postage');
+});
+
+it('offsets a sheet by the height of the keyboard', async () => {
+  KeyboardEvents.addListener.mockClear();
+  await launchOnPlan(buildAppData());
+  await press('Add item');
+
+  act(() => {
+    for (const [eventName, listener] of KeyboardEvents.addListener.mock.calls) {
+      if (eventName === 'keyboardWillShow') listener({ height: 300 });
+    }
+  });
+
+  expect(screen.UNSAFE_getAllByProps({ bottomInset: 300 })).not.toHaveLength(0);
 });
 
 it('announces a toast', async () => {
