@@ -1,3 +1,4 @@
+import './renameNativeViewHandler';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
