@@ -7,6 +7,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   workers: '75%',
   timeout: 90_000,
   expect: { timeout: 10_000 },

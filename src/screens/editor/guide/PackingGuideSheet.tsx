@@ -17,7 +17,8 @@ import { GuideSummary } from './GuideSummary';
 import { StepControls } from './StepControls';
 import { StepRow } from './StepRow';
 
-const VISIBLE_STEP_COUNT = 3;
+// In a shorter window, the previous step would push the active one out of view.
+const MIN_HEIGHT_FOR_ADJACENT_STEPS = 600;
 const DIAGRAM_HEIGHT_RATIO = 0.28;
 
 type PackingGuideSheetProps = { box: Box; items: readonly PackItem[]; arrangement: Arrangement };
@@ -44,7 +45,12 @@ export const PackingGuideSheet = ({
     [arrangement, formatter, items],
   );
 
-  const firstIndex = Math.max(Math.min(activeIndex - 1, steps.length - VISIBLE_STEP_COUNT), 0);
+  const adjacentCount = height >= MIN_HEIGHT_FOR_ADJACENT_STEPS ? 1 : 0;
+  const visibleCount = 2 * adjacentCount + 1;
+  const firstIndex = Math.max(
+    Math.min(activeIndex - adjacentCount, steps.length - visibleCount),
+    0,
+  );
   const activeStep = steps[activeIndex];
 
   return (
@@ -63,7 +69,7 @@ export const PackingGuideSheet = ({
           />
         </View>
         <FormSection>
-          {steps.slice(firstIndex, firstIndex + VISIBLE_STEP_COUNT).map((step) => (
+          {steps.slice(firstIndex, firstIndex + visibleCount).map((step) => (
             <StepRow
               key={step.index}
               {...step}
