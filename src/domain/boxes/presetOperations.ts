@@ -1,3 +1,4 @@
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import {
   getNextSortIndex,
   removeRecords,
@@ -89,7 +90,7 @@ export const updatePreset = (
     boxes: updateRecord(data.boxes, presetId, { ...getPresetFields(values), updatedAt: timestamp }),
     plans: hasSameMeasurements(getPresetBox(preset), values)
       ? data.plans
-      : detachPreset(data.plans, preset, (plan) => plan.lane === 'handedOff'),
+      : detachPreset(data.plans, preset, isHandedOff),
   };
 };
 

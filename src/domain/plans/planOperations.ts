@@ -7,6 +7,8 @@ import {
 } from '@/domain/records/recordLists';
 import type { AppData, OperationContext, PackPlan } from '@/domain/records/types';
 
+import { isHandedOff } from './isHandedOff';
+
 type EditableFields = Omit<
   PackPlan,
   'id' | 'lane' | 'createdAt' | 'updatedAt' | 'handedOffAt' | 'boxPresetId' | 'customBox'
@@ -39,7 +41,7 @@ const getInitialState = (
 export const isPlanEditable = (data: AppData, planId: string): boolean => {
   const plan = data.plans[findRecordIndex(data.plans, planId)];
 
-  return plan !== undefined && plan.lane !== 'handedOff';
+  return plan !== undefined && !isHandedOff(plan);
 };
 
 export const createPlan = (

@@ -2,6 +2,8 @@ import type { PlanView } from '@/domain/board/types';
 import { getOverBudgetAmount } from '@/domain/evaluation/budget';
 import { countDoneItems } from '@/domain/evaluation/findBlockers';
 import type { Blocker, NextAction } from '@/domain/evaluation/types';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
+import { isBlocked } from '@/domain/plans/laneRules';
 import type { Box, ChecklistItem } from '@/domain/records/types';
 
 import type { Formatter } from './createFormatter';
@@ -51,10 +53,10 @@ export const describeNextAction = (action: NextAction): string => {
 };
 
 /** The blockers of a handed-off plan can be cleared only after it moves back. */
-export const describePlanAction = ({ plan, evaluation }: PlanView): string =>
-  plan.lane === 'handedOff' && evaluation.blockers.length > 0
+export const describePlanAction = (view: PlanView): string =>
+  isHandedOff(view.plan) && isBlocked(view)
     ? 'Move back to Planning'
-    : describeNextAction(evaluation.nextAction);
+    : describeNextAction(view.evaluation.nextAction);
 
 export const describeBlockerCount = (count: number): string =>
   count === 0 ? 'No blockers' : formatCount(count, 'blocker');

@@ -38,7 +38,7 @@ export const ActionBar = ({ view, invalidInputRef, onAction }: ActionBarProps): 
 
   const { nextAction, blockers, fitPct, voidState, billableWeight } = view.evaluation;
 
-  // An invalid input holds back a lane move, whose record would silently keep the older value.
+  // An invalid input prevents a lane move, whose record would silently keep the older value.
   const inputToCorrect = isBlocked(view) ? undefined : invalidInputRef;
   const canAdvance = !isBlocked(view) && !inputToCorrect;
   const label = inputToCorrect ? 'Correct the entry in red' : describePlanAction(view);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
 import type { PlanView } from '@/domain/board/types';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import { useScrollOffset } from '@/hooks/useScrollOffset';
 import type { OpenPlan } from '@/lib/types/OpenPlan';
 import { InvalidInputsContext } from '@/providers/InvalidInputsContext';
@@ -15,7 +16,6 @@ import { EditorHeader } from './header/EditorHeader';
 import { HandedOffNotice } from './header/HandedOffNotice';
 import { PlanChips } from './header/PlanChips';
 import { TitleInput } from './header/TitleInput';
-import { isHandedOff } from './isHandedOff';
 import { ItemsSection } from './items/ItemsSection';
 import { OrderSection } from './order/OrderSection';
 import { PostageSection } from './order/PostageSection';

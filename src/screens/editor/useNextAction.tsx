@@ -6,12 +6,12 @@ import { handOffPlanAtom, movePlanAtom } from '@/atoms/planActions';
 import { focusInput } from '@/components/form/focusInput';
 import type { PlanView } from '@/domain/board/types';
 import type { NextAction } from '@/domain/evaluation/types';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import type { Lane } from '@/domain/records/types';
 import { useShowOverlay } from '@/hooks/useOverlay';
 
 import { BoxPickerSheet } from './box/BoxPickerSheet';
 import { ChecklistSheet } from './checklist/ChecklistSheet';
-import { isHandedOff } from './isHandedOff';
 import { ItemSheet } from './items/ItemSheet';
 
 /** The inputs that can clear a blocker. */

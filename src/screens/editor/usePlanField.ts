@@ -3,13 +3,12 @@ import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { editDataAtom } from '@/atoms/commit';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import { updatePlan } from '@/domain/plans/planOperations';
 import type { PackPlan } from '@/domain/records/types';
 import { useLiveField } from '@/hooks/useLiveField';
 import { createDraft, type Field } from '@/lib/fields/draft';
 import type { FieldBinding } from '@/lib/types/FieldBinding';
-
-import { isHandedOff } from './isHandedOff';
 
 type PlanFieldProps<Value, Text> = { binding: FieldBinding<Value, Text>; readOnly: boolean };
 

@@ -1,5 +1,6 @@
 import { hasInfeasibilityProof } from '@/domain/arrangement/hasInfeasibilityProof';
 import type { PlanView } from '@/domain/board/types';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import type { Formatter } from '@/lib/format/createFormatter';
 import { formatCount } from '@/lib/format/formatCount';
 import { FIT_STATUS_LABELS, VOID_STATE_LABELS } from '@/lib/format/labels';
@@ -20,7 +21,7 @@ export const getCardFacts = (view: PlanView, formatter: Formatter): CardFacts =>
   const fit = formatter.formatFit(evaluation.fitPct);
   const weight = formatter.formatBillableWeight(evaluation.billableWeight);
   const nextAction = describePlanAction(view);
-  const isInfeasible = plan.lane !== 'handedOff' && box && hasInfeasibilityProof(box, items);
+  const isInfeasible = !isHandedOff(plan) && box && hasInfeasibilityProof(box, items);
   const warning = isInfeasible ? FIT_STATUS_LABELS.infeasible : null;
 
   // For voice control, the summary starts with the visible words in their order.

@@ -8,11 +8,11 @@ import { FormSection } from '@/components/form/FormSection';
 import { ListRow } from '@/components/form/ListRow';
 import { TextRow } from '@/components/form/TextRow';
 import { WeightRow } from '@/components/form/WeightRow';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import type { Box, PackPlan } from '@/domain/records/types';
 import { useShowOverlay } from '@/hooks/useOverlay';
 import { TEXT_FIELDS } from '@/lib/fields/textFields';
 import { describeBoxSize, getBoxName } from '@/lib/format/planText';
-import { isHandedOff } from '@/screens/editor/isHandedOff';
 import { usePlanField } from '@/screens/editor/usePlanField';
 import { NewPresetSheet } from '@/screens/shared/NewPresetSheet';
 

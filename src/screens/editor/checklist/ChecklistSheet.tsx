@@ -8,12 +8,12 @@ import { ProgressBar } from '@/components/layout/ProgressBar';
 import { ChecklistEditor } from '@/components/lists/checklist/ChecklistEditor';
 import { Sheet } from '@/components/overlays/sheet/Sheet';
 import { countDoneItems } from '@/domain/evaluation/findBlockers';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import { checklistOperations } from '@/domain/plans/rowOperations';
 import type { ChecklistItem } from '@/domain/records/types';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { usePlanView } from '@/hooks/usePlanView';
 import { describeChecklistProgress } from '@/lib/format/planText';
-import { isHandedOff } from '@/screens/editor/isHandedOff';
 
 type ChecklistSheetProps = { planId: string };
 

@@ -5,10 +5,10 @@ import { ChipButton } from '@/components/buttons/ChipButton';
 import type { MenuEntry } from '@/components/overlays/menu/MenuRow';
 import { useMenu } from '@/components/overlays/menu/useMenu';
 import type { PlanView } from '@/domain/board/types';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import { LANE_STYLES } from '@/lib/constants/statusStyles';
 import { CATEGORY_LABELS, LANE_LABELS } from '@/lib/format/labels';
 import { describeChecklistProgress } from '@/lib/format/planText';
-import { isHandedOff } from '@/screens/editor/isHandedOff';
 import { useCategoryMenu } from '@/screens/editor/useCategoryMenu';
 
 type PlanChipsProps = {

@@ -4,8 +4,8 @@ import { ListRow } from '@/components/form/ListRow';
 import { FadeInView } from '@/components/layout/FadeInView';
 import type { PlanView } from '@/domain/board/types';
 import type { Blocker } from '@/domain/evaluation/types';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import { describeBlocker, describePlanAction } from '@/lib/format/planText';
-import { isHandedOff } from '@/screens/editor/isHandedOff';
 import type { ActionHandler } from '@/screens/editor/useNextAction';
 
 type BlockerRowProps = { view: PlanView; blocker: Blocker; onAction: ActionHandler };

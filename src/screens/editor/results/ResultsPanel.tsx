@@ -5,7 +5,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { ListRow } from '@/components/form/ListRow';
 import type { PlanView } from '@/domain/board/types';
 import { isFitBlocker } from '@/domain/evaluation/findBlockers';
-import { isHandedOff } from '@/screens/editor/isHandedOff';
+import { isHandedOff } from '@/domain/plans/isHandedOff';
 import { useArrangements } from '@/screens/editor/useArrangements';
 import type { ActionHandler } from '@/screens/editor/useNextAction';
 
